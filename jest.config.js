@@ -1,0 +1,40 @@
+const TRANSFORMED_PACKAGES = [
+  "react-native",
+  "@react-native",
+  "expo",
+  "@expo",
+  "@gorhom",
+  "@notifee",
+  "standard-navigation",
+  "color",
+];
+
+/** Screen and adapter tests run once for each platform. */
+function createPlatformProject(platform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ["**/*.test.tsx", "**/src/services/native/**/*.test.ts"],
+    setupFilesAfterEnv: ["<rootDir>/test/setUpPlatform.ts"],
+    transformIgnorePatterns: [`/node_modules/(?!(${TRANSFORMED_PACKAGES.join("|")}))`],
+  };
+}
+
+module.exports = {
+  // The first screen test of a run also transforms React Native.
+  testTimeout: 180_000,
+  workerIdleMemoryLimit: "2GB",
+  projects: [
+    {
+      displayName: "logic",
+      testEnvironment: "node",
+      testMatch: ["**/*.test.ts"],
+      testPathIgnorePatterns: ["/node_modules/", "/src/services/native/"],
+      // The import prefix of tsconfig.json, which the jest-expo presets read by themselves.
+      moduleNameMapper: { "^@/(.*)$": "<rootDir>/$1" },
+      setupFilesAfterEnv: ["<rootDir>/test/setUpProperties.ts"],
+    },
+    createPlatformProject("ios"),
+    createPlatformProject("android"),
+  ],
+};

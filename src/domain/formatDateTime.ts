@@ -1,0 +1,65 @@
+import filipinoLocale from "dayjs/locale/tl-ph";
+
+import { toDayjs } from "./dates";
+import type { ClockTime, Language, LocalDate, Weekday } from "./types";
+
+const DAYJS_LOCALES: Record<Language, string | ILocale> = { en: "en", fil: filipinoLocale };
+
+const DATE_PATTERNS = {
+  /** Mar 17 */
+  short: "MMM D",
+  /** Mar 17, 2027 */
+  shortWithYear: "MMM D, YYYY",
+  /** Wed, Mar 17 */
+  shortWithWeekday: "ddd, MMM D",
+  /** March 17 */
+  long: "MMMM D",
+  /** March 17, 2027 */
+  longWithYear: "MMMM D, YYYY",
+  /** Wed, March 17 */
+  longWithWeekday: "ddd, MMMM D",
+  /** Wednesday, March 17 */
+  full: "dddd, MMMM D",
+  /** March 2027 */
+  month: "MMMM YYYY",
+  /** Wed */
+  weekday: "ddd",
+} as const;
+
+export type DateStyle = keyof typeof DATE_PATTERNS;
+
+export function formatDate(date: LocalDate, style: DateStyle, language: Language): string {
+  return toDayjs(date).locale(DAYJS_LOCALES[language]).format(DATE_PATTERNS[style]);
+}
+
+/** Like `formatDate`, but a style that ends with the day gains the year if it is not this year. */
+export function formatDateFromToday(
+  date: LocalDate,
+  style: DateStyle,
+  { language, today }: { language: Language; today: LocalDate },
+): string {
+  const year = date.slice(0, 4);
+  const needsYear = DATE_PATTERNS[style].endsWith("D") && !today.startsWith(year);
+  return formatDate(date, style, language) + (needsYear ? `, ${year}` : "");
+}
+
+export function formatWeekday(
+  weekday: Weekday,
+  width: "short" | "long",
+  language: Language,
+): string {
+  const dateOnWeekday = toDayjs("2027-01-10").day(weekday);
+  return dateOnWeekday.locale(DAYJS_LOCALES[language]).format(width === "short" ? "ddd" : "dddd");
+}
+
+/** Omits AM and PM, for a label that already names the part of the day: `5:00` or `17:00`. */
+export function formatCompactTime(time: ClockTime, uses24HourClock: boolean): string {
+  if (uses24HourClock) return time;
+  return `${Number(time.slice(0, 2)) % 12 || 12}${time.slice(2)}`;
+}
+
+/** `5:00 PM` or `17:00`. */
+export function formatTime(time: ClockTime, uses24HourClock: boolean): string {
+  if (uses24HourClock) return time;
+  return `${formatCompactTime(time, false)} ${time < "12:00" ? "AM" : "PM"}`;
+}

@@ -1,0 +1,16 @@
+import "react-native-gesture-handler/jestSetup";
+
+// These libraries need native code. Each mock is the one that its library publishes.
+jest.mock("react-native-worklets", () => jest.requireActual("react-native-worklets/src/mock"));
+jest.mock("react-native-reanimated", () => ({
+  ...jest.requireActual("react-native-reanimated/mock"),
+  makeMutable: jest.requireActual("react-native-reanimated/mock").useSharedValue,
+  useReducedMotion: () => false,
+}));
+jest.mock("react-native-keyboard-controller", () =>
+  jest.requireActual("react-native-keyboard-controller/jest"),
+);
+jest.mock(
+  "react-native-safe-area-context",
+  () => jest.requireActual("react-native-safe-area-context/jest/mock").default,
+);
