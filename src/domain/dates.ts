@@ -1,5 +1,6 @@
 import dayjs, { type Dayjs } from "dayjs";
 
+import { MAX_DATE, MIN_DATE } from "./limits";
 import type { DateRange, LocalDate, LocalMoment, LocalMonth, Timestamp, Weekday } from "./types";
 
 export const DAYS_PER_WEEK = 7;
@@ -47,8 +48,10 @@ export function getDayOfMonth(date: LocalDate): number {
   return Number(date.slice(8));
 }
 
+/** Returns `month` itself if the result would be outside the supported dates. */
 export function addMonths(month: LocalMonth, monthCount: number): LocalMonth {
-  return toDayjs(`${month}-01`).add(monthCount, "month").format("YYYY-MM");
+  const date = toDayjs(`${month}-01`).add(monthCount, "month").format(DATE_PATTERN);
+  return date >= MIN_DATE && date <= MAX_DATE ? getMonth(date) : month;
 }
 
 export function getMonthRange(month: LocalMonth): DateRange {
@@ -61,13 +64,15 @@ export function listDates({ from, to }: DateRange): LocalDate[] {
   return Array.from({ length: countDaysBetween(from, to) + 1 }, (_, index) => addDays(from, index));
 }
 
-/** Groups the month's dates Monday to Sunday. The first and last week are clipped to the month. */
-export function listMonthWeeks(month: LocalMonth): LocalDate[][] {
-  const weeks: LocalDate[][] = [];
-  for (const date of listDates(getMonthRange(month))) {
-    const currentWeek = weeks.at(-1);
-    if (currentWeek && getWeekday(date) !== 1) currentWeek.push(date);
-    else weeks.push([date]);
+/** Returns the month's weeks, Monday to Sunday. The first and the last are clipped to the month. */
+export function listMonthWeeks(month: LocalMonth): DateRange[] {
+  const monthRange = getMonthRange(month);
+  const weeks: DateRange[] = [];
+  let from = monthRange.from;
+  while (from <= monthRange.to) {
+    const sunday = getWeekRange(from).to;
+    weeks.push({ from, to: sunday < monthRange.to ? sunday : monthRange.to });
+    from = addDays(sunday, 1);
   }
   return weeks;
 }

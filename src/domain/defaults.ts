@@ -10,12 +10,11 @@ export const BLANK_SHIFT = {
   breakMinutes: 0,
 } as const satisfies Shift;
 
+export const DEFAULT_TIMES = { amIn: "08:00", amOut: "12:00", pmIn: "13:00", pmOut: "17:00" };
+
 export const DEFAULT_SCHEDULE: Schedule = {
   ...BLANK_SHIFT,
-  amIn: "08:00",
-  amOut: "12:00",
-  pmIn: "13:00",
-  pmOut: "17:00",
+  ...DEFAULT_TIMES,
   workdays: [1, 2, 3, 4, 5],
   weekdayShifts: {},
 };

@@ -1,10 +1,8 @@
-import { MINUTES_PER_HOUR } from "./times";
+import { MINUTES_PER_HOUR, MINUTES_PER_TENTH_HOUR } from "./times";
 import type { Progress } from "./totals";
 
-const MINUTES_PER_TENTH = MINUTES_PER_HOUR / 10;
-
 function roundToTenths(minutes: number): number {
-  return Math.round(minutes / MINUTES_PER_TENTH);
+  return Math.round(minutes / MINUTES_PER_TENTH_HOUR);
 }
 
 /** Exact, so that rows add up: `8h`, `7h 45m`, `45m`, `0h`. */

@@ -1,5 +1,6 @@
 import * as z from "zod";
 
+import { parseHoursText } from "./hoursText";
 import { MAX_DATE, MAX_HOURS, MAX_PROFILE_FIELD_LENGTH, MAX_TEXT_LENGTH, MIN_DATE } from "./limits";
 import {
   validateShift,
@@ -89,6 +90,15 @@ export const profileSchema = z.object({
   priorHours: z.number("priorHoursInvalid").min(0).max(MAX_HOURS),
   deadlineDate: localDateSchema.nullable(),
   createdAt: timestampSchema,
+});
+
+/** The profile as its forms hold it, with hours as typed text. Blank prior hours are 0. */
+export const profileFormSchema = profileSchema.omit({ createdAt: true }).extend({
+  requiredHours: z.string().transform(parseHoursText).pipe(profileSchema.shape.requiredHours),
+  priorHours: z
+    .string()
+    .transform((text) => parseHoursText(text.trim() || "0"))
+    .pipe(profileSchema.shape.priorHours),
 });
 
 export const settingsSchema = z.object({

@@ -74,3 +74,19 @@ export function calculateWorkedMinutes(shift: Shift): number {
     0,
   );
 }
+
+/** Returns the middle of the afternoon in minutes since midnight, or null if there is no afternoon. */
+export function getAfternoonMiddle({ pmIn, pmOut }: Shift): number | null {
+  return pmIn === null || pmOut === null ? null : (toMinutes(pmIn) + toMinutes(pmOut)) / 2;
+}
+
+/** Returns the time fields that `mode` uses, in order. */
+export function listTimeFields(mode: ShiftMode): TimeFieldName[] {
+  return SESSION_FIELDS[mode].flatMap(({ inField, outField }) => [inField, outField]);
+}
+
+/** Returns the field after the last recorded time, or null when that time ends the shift. */
+export function findNextTimeField(shift: Shift): TimeFieldName | null {
+  const fields = listTimeFields(shift.mode);
+  return fields[fields.findLastIndex((field) => shift[field] !== null) + 1] ?? null;
+}

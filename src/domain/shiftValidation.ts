@@ -57,3 +57,7 @@ export function validateUsualShift(shift: Shift): ShiftErrors {
   }
   return errors;
 }
+
+export function isValidShift(shift: Shift): boolean {
+  return Object.keys(validateShift(shift)).length === 0;
+}

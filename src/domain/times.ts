@@ -1,6 +1,7 @@
 import type { ClockTime } from "./types";
 
 export const MINUTES_PER_HOUR = 60;
+export const MINUTES_PER_TENTH_HOUR = MINUTES_PER_HOUR / 10;
 export const MINUTES_PER_DAY = 24 * MINUTES_PER_HOUR;
 
 /** Returns the minutes since midnight. */
