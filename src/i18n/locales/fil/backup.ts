@@ -1,0 +1,101 @@
+import type { backup as english } from "../en/backup";
+
+export const backup: typeof english = {
+  title: "Mag-back up",
+  never: "Wala pang backup",
+  last: "Huling backup: {{date}}",
+  advice:
+    "Sa phone na ito lang nakatago ang mga oras mo. Ipadala ang file sa email, Drive o chat mo para hindi mawala kahit mawala ang phone.",
+  contents: "Laman ng file, kasama ang profile mo",
+  notes_one: "note",
+  notes_other: "note",
+  share: "I-share ang backup",
+  saveToPhone: "I-save sa folder",
+  saved: "Na-save ang backup",
+  shared: "Tiyaking dumating ang file sa pinadalhan mo",
+  failedTitle: "Hindi nagawa ang backup",
+  dailyFailedTitle: "Hindi nagawa ang awtomatikong kopya ngayon",
+  dailyFailedMessage: "Naka-save pa rin ang mga oras mo. Baka paubos na ang storage ng phone mo.",
+  reset: {
+    title: "I-reset ang lahat ng log",
+    question: "I-reset ang lahat ng log?",
+    message_one:
+      "Mabubura ang {{count}} araw na naka-save. Mananatili ang profile, notes at settings mo.",
+    message_other:
+      "Mabubura ang {{count}} araw na naka-save. Mananatili ang profile, notes at settings mo.",
+    backUpFirst: "Mag-back up muna",
+    confirm: "I-reset",
+    afterBackupTitle: "Na-save mo ba ang backup?",
+    afterBackupMessage:
+      "Hindi alam ng Sanay kung naipadala ang file. Mag-reset lang kung hawak mo na ito.",
+    done: "Na-reset ang lahat ng log",
+    failedTitle: "Hindi na-reset",
+  },
+  restore: {
+    title: "I-restore",
+    subtitle: "Makikita mo muna bago may magbago",
+    pickFile: "Pumili ng backup file",
+    pickFileHint: "Nagsisimula sa “Sanay backup” ang pangalan",
+    question: "I-restore ang backup na ito?",
+    replaceMessage: "Papalitan nito ang lahat ng nasa Sanay. Gagawa muna ng awtomatikong kopya.",
+    freshMessage: "Magpapatuloy ang Sanay mula sa backup na ito.",
+    done_one: "Na-restore ang {{count}} araw",
+    done_other: "Na-restore ang {{count}} araw",
+    failedTitle: "Hindi na-restore",
+    unreadableTitle: "Hindi mabuksan ang file",
+    unreadableMessage: "Walang nabago. Kung nasa cloud ang file, i-download muna at subukan ulit.",
+  },
+  compare: {
+    backup: "Backup",
+    phone: "Phone na ito",
+    name: "Pangalan",
+    days: "Araw",
+    hours: "Oras",
+    notes: "Notes",
+    exported: "Na-back up noong {{date}}, {{time}}",
+    lostDays_one: "Wala sa backup ang {{count}} araw na nasa phone na ito",
+    lostDays_other: "Wala sa backup ang {{count}} araw na nasa phone na ito",
+  },
+  snapshots: {
+    title: "Mga awtomatikong kopya",
+    empty: "Wala pa sa phone na ito",
+    failed: "Hindi mailista ang mga awtomatikong kopya",
+    explanation:
+      "May kopya ang Sanay para sa huling pitong araw ng paggamit mo, at tatlo bago ang malalaking pagbabago. Nasa phone lang ang mga ito, kaya kailangan pa rin ng backup.",
+    reason: {
+      daily: "Kopya ng araw",
+      restore: "Bago mag-restore",
+      reset: "Bago mag-reset",
+      import: "Bago mag-import",
+      schedule: "Bago palitan ang schedule",
+    },
+  },
+  invalid: {
+    title: "Hindi valid na backup ang file na ito",
+    unchanged: "Walang nabago.",
+    empty: "Walang laman ang file.",
+    notJson: "Ibang uri ito ng file, o naputol habang kinokopya.",
+    notBackup: "Hindi ito gawa ng Sanay.",
+    tooManyRecords: "Lampas sa 4,000 ang mga araw o note nito.",
+    unknownVersion:
+      "Format {{value}} ang gamit nito, na hindi mabasa ng bersiyong ito ng Sanay. I-update ang app.",
+    missingPart: "Wala o sira ang bahaging “{{value}}” nito.",
+    duplicateDate: "Dalawa ang entry nito para sa {{value}}.",
+    duplicateId: "Dalawang record nito ang may ID na {{value}}.",
+    record: {
+      entries: "Araw {{position}}",
+      notes: "Note {{position}}",
+    },
+  },
+  recovery: {
+    title: "Hindi mabuksan ng Sanay ang mga log mo",
+    retriedTitle: "Hindi pa rin mabuksan ang mga log mo",
+    message: "Walang nabura. Magbakante ng storage at subukan ulit, o mag-restore ng kopya.",
+    retry: "Subukan ulit",
+    startOver: "Magsimula ulit",
+    startOverTitle: "Magsimula sa blangkong logbook?",
+    startOverMessage:
+      "Mananatili sa phone ang file na hindi mabuksan, pero hindi lalabas sa Sanay ang mga oras nito.",
+    startOverFailed: "Hindi makapagsimula ulit",
+  },
+};

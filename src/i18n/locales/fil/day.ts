@@ -1,0 +1,66 @@
+import type { day as english } from "../en/day";
+
+export const day: typeof english = {
+  logTitle: "I-log ang araw",
+  editTitle: "I-edit ang araw",
+  typeLabel: "Uri ng araw",
+  futureTitle: "Hindi pa dumarating ang araw na ito",
+  dayOffTitle: "0 oras ang bilang ng araw na ito",
+  timesCleared: "Mabubura ang mga oras na na-log mo kapag nag-save.",
+  overtimeApproved: "Aprubado ang overtime",
+  overtimeHint: "Bilangin ang buong {{worked}} ng araw na ito",
+  remark: "Remark",
+  remarkPlaceholder: {
+    work: "Ano ang ginawa mo? (opsyonal)",
+    holiday: "Anong holiday? (opsyonal)",
+    absent: "Dahilan (opsyonal)",
+  },
+  total: "Kabuuan",
+  creditedOf: "Bilang, sa {{worked}} na pasok",
+  saved: "Na-save ang {{date}} · {{total}}",
+  fixTitle: "May kulang na oras",
+  fixMessage: "Ayon sa schedule mo, {{span}} ang araw na ito",
+  applyFix: "Punan",
+  kind: {
+    split: "Pasok · Split",
+    straight: "Pasok · Straight shift",
+    holiday: "Holiday",
+    absent: "Absent",
+  },
+  breakLength: "{{duration}} na break",
+  deleteTitle: "Burahin ang {{date}}?",
+  deleteMessage: "Mababawas ang oras nito sa kabuuan mo. Mananatili ang mga note sa petsang ito.",
+  deleted: "Nabura ang {{date}}",
+  finish: {
+    title: "Tapos ka na ba ngayon?",
+    message: {
+      withLunch: "Kulang ang log mo sa lunch. Galing sa schedule mo ang mga oras na may kulay.",
+      afternoonOnly:
+        "Lampas na sa umaga nang magsimula ka, kaya sa hapon mapupunta ang dalawang oras.",
+    },
+    total: {
+      withLunch: "Kabuuan kung may lunch",
+      afternoonOnly: "Kabuuan",
+    },
+    save: "I-save ang araw na ito",
+    noBreak: "Hindi nag-break",
+    stillWorking: "Naka-duty pa",
+  },
+  several: {
+    title: "Mag-log ng ilang araw",
+    subtitle: "Mula sa karaniwang schedule mo",
+    hint: "Mga nakaraang pasok, holiday o absent",
+    workdays: "Mga araw na ila-log",
+    selectedCount: "{{selectedCount}} sa {{dateCount}}",
+    skippedNote: "Hindi magagalaw ang mga araw na na-log mo na.",
+    tooLongTitle: "Masyadong mahaba ang sakop",
+    tooLongMessage: "Hanggang 366 araw lang sa isang beses.",
+    emptyTitle: "Walang araw na pupunan",
+    emptyMessage:
+      "Naka-log na, rest day, o hindi pa dumarating ang mga petsang ito. Pumili ng iba.",
+    priorHours: "Kabuuan lang ang alam mo?",
+    priorHoursHint: "Ilagay sa profile ang mga naunang oras",
+    saved_one: "Na-log ang {{count}} araw · {{total}}",
+    saved_other: "Na-log ang {{count}} araw · {{total}}",
+  },
+};

@@ -1,0 +1,5 @@
+import type { report as english } from "../en/report";
+
+export const report: typeof english = {
+  title: "Report",
+};

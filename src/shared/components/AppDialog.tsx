@@ -1,0 +1,71 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { ScrollView, View } from "react-native";
+import { Modal } from "react-native-paper";
+
+import { Overlay } from "./Overlay";
+import { AppText } from "../atoms/AppText";
+import { createStylesHook } from "../theme/createStylesHook";
+import { RADIUS, SPACE } from "../theme/tokens";
+
+interface AppDialogProps {
+  title: string;
+  /** Keeps a dialog with text fields clear of the keyboard. */
+  isAtTop?: boolean;
+  /** The buttons, which stay visible while the content scrolls. */
+  actions: ReactNode;
+  onDismiss: () => void;
+  children: ReactNode;
+}
+
+/** Visible while it is mounted. The backdrop and the Android back button call `onDismiss`. */
+export function AppDialog({
+  title,
+  isAtTop = false,
+  actions,
+  onDismiss,
+  children,
+}: AppDialogProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <Overlay>
+      <Modal
+        visible
+        overlayAccessibilityLabel={t("common.dismiss")}
+        onDismiss={onDismiss}
+        style={[styles.frame, isAtTop && styles.frameAtTop]}
+        contentContainerStyle={styles.surface}
+      >
+        <View role="dialog" aria-label={title} style={styles.dialog}>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            alwaysBounceVertical={false}
+            contentContainerStyle={styles.content}
+          >
+            <AppText role="heading" variant="title" isScaleCapped>
+              {title}
+            </AppText>
+            {children}
+          </ScrollView>
+          <View style={styles.actions}>{actions}</View>
+        </View>
+      </Modal>
+    </Overlay>
+  );
+}
+
+const useStyles = createStylesHook((palette) => ({
+  frame: { alignItems: "center", padding: SPACE.xs },
+  frameAtTop: { justifyContent: "flex-start" },
+  surface: {
+    width: "100%",
+    maxWidth: 348,
+    maxHeight: "100%",
+    borderRadius: RADIUS.sheet,
+    backgroundColor: palette.surface,
+  },
+  dialog: { flexShrink: 1 },
+  content: { gap: SPACE.md, padding: SPACE.lg, paddingTop: SPACE.xl },
+  actions: { gap: SPACE.sm, padding: SPACE.lg, paddingTop: SPACE.xs },
+}));

@@ -1,0 +1,59 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import { Snackbar } from "react-native-paper";
+
+import { useAnnouncement } from "../hooks/useAnnouncement";
+import { MAX_FONT_SCALE, MIN_TOUCH_TARGET, RADIUS, SPACE } from "../theme/tokens";
+
+const MESSAGE_DURATION_MS = 4000;
+const UNDO_DURATION_MS = 7000;
+// Clears the tab bar and the Quick Log button above it, so that Undo never covers a control.
+const BOTTOM_OFFSET = 128;
+
+export interface SnackbarMessage {
+  id: number;
+  text: string;
+  onUndo?: () => void;
+}
+
+interface MessageSnackbarProps {
+  message: SnackbarMessage;
+  onDismiss: () => void;
+}
+
+export function MessageSnackbar({
+  message: { text, onUndo },
+  onDismiss,
+}: MessageSnackbarProps): ReactNode {
+  const { t } = useTranslation();
+  useAnnouncement(text);
+  return (
+    <Snackbar
+      visible
+      accessibilityLiveRegion="none"
+      duration={onUndo ? UNDO_DURATION_MS : MESSAGE_DURATION_MS}
+      action={
+        onUndo && {
+          label: t("common.undo"),
+          onPress: onUndo,
+          labelStyle: styles.undoLabel,
+          contentStyle: styles.undoButton,
+        }
+      }
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      onDismiss={onDismiss}
+      wrapperStyle={styles.wrapper}
+      style={styles.snackbar}
+    >
+      {text}
+    </Snackbar>
+  );
+}
+
+const styles = StyleSheet.create({
+  wrapper: { bottom: BOTTOM_OFFSET },
+  snackbar: { marginHorizontal: SPACE.lg, borderRadius: RADIUS.control },
+  undoButton: { minHeight: MIN_TOUCH_TARGET },
+  undoLabel: { textDecorationLine: "underline" },
+});
