@@ -1,0 +1,1 @@
+export { DayEditorScreen as default } from "@/src/features/day/screens/DayEditorScreen";

@@ -1,0 +1,1 @@
+export { FinishDayScreen as default } from "@/src/features/day/screens/FinishDayScreen";

@@ -1,0 +1,1 @@
+export { MonthSummaryScreen as default } from "@/src/features/calendar/screens/MonthSummaryScreen";

@@ -1,0 +1,1 @@
+export { CreditRulesScreen as default } from "@/src/features/settings/screens/CreditRulesScreen";

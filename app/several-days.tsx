@@ -1,0 +1,1 @@
+export { SeveralDaysScreen as default } from "@/src/features/day/screens/SeveralDaysScreen";

@@ -1,0 +1,25 @@
+import { calculateCreditedMinutes } from "@/src/domain/credit";
+import { createEntry } from "@/src/domain/entry";
+import { getEntryScheduledShift } from "@/src/domain/schedule";
+import type { EntryDraft, Logbook } from "@/src/domain/types";
+
+interface DraftHours {
+  workedMinutes: number;
+  creditedMinutes: number;
+  /** True when a credit rule would reduce the day without approved overtime. */
+  isReducedByRule: boolean;
+}
+
+export function calculateDraftHours(draft: EntryDraft, logbook: Logbook): DraftHours {
+  const scheduledShift = getEntryScheduledShift(logbook, draft.date);
+  const entry = createEntry(draft, { scheduledShift, id: "", createdAt: "", updatedAt: "" });
+  const unapprovedMinutes = calculateCreditedMinutes(
+    { ...entry, isOvertimeApproved: false },
+    logbook.settings,
+  );
+  return {
+    workedMinutes: entry.minutes,
+    creditedMinutes: calculateCreditedMinutes(entry, logbook.settings),
+    isReducedByRule: unapprovedMinutes < entry.minutes,
+  };
+}

@@ -1,0 +1,74 @@
+import { router } from "expo-router";
+import { useTranslation } from "react-i18next";
+
+import { findActiveDate } from "@/src/domain/activeDate";
+import { proposeCompleteDay } from "@/src/domain/dayProposal";
+import { createScheduledDraft } from "@/src/domain/entry";
+import { findEntry } from "@/src/domain/entryLookup";
+import { formatDuration } from "@/src/domain/formatFigures";
+import { resolveQuickLogTap } from "@/src/domain/quickLog";
+import { calculateWorkedMinutes } from "@/src/domain/shift";
+import type { EntryDraft } from "@/src/domain/types";
+import { openDay } from "@/src/shared/navigation";
+import { useReadNow } from "@/src/shared/providers/ClockProvider";
+import { useFeedback } from "@/src/shared/providers/FeedbackProvider";
+import { useFormatter } from "@/src/shared/providers/LocaleProvider";
+import { useGetLogbook, useLogbookActions } from "@/src/shared/store/useLogbook";
+
+interface QuickLog {
+  recordTap: () => void;
+  logUsualDay: () => void;
+}
+
+/** Both actions read the clock and the logbook at the time of the press. */
+export function useQuickLog(): QuickLog {
+  const { t } = useTranslation();
+  const { formatTime } = useFormatter();
+  const { saveEntries } = useLogbookActions();
+  const { showMessage, showSuccess, trySave } = useFeedback();
+  const getLogbook = useGetLogbook();
+  const readNow = useReadNow();
+
+  function saveTap(draft: EntryDraft, confirmation: string): void {
+    const undo = saveEntries([draft]);
+    const entry = findEntry(getLogbook().entries, draft.date);
+    const { breakMinutes } = draft.shift;
+    const breakText =
+      breakMinutes > 0
+        ? ` · ${t("home.breakTaken", { duration: formatDuration(breakMinutes) })}`
+        : "";
+    showSuccess(confirmation + breakText, undo);
+    if (entry?.type === "work" && proposeCompleteDay(entry))
+      router.navigate(`/day/${draft.date}/finish`);
+  }
+
+  function recordTap(): void {
+    const now = readNow();
+    const result = resolveQuickLogTap(getLogbook(), now);
+    switch (result.type) {
+      case "record":
+        return trySave(() =>
+          saveTap(
+            result.draft,
+            t(`home.recorded.${result.action}`, { time: formatTime(now.time) }),
+          ),
+        );
+      case "tooSoon":
+        return showMessage(t("home.alreadyLogged", { time: formatTime(result.lastTime) }));
+      case "dayOff":
+        return showMessage(t("home.dayOffBlocked", { type: t(`entryType.${result.entry.type}`) }));
+      case "complete":
+        return openDay(result.date, true);
+    }
+  }
+
+  function logUsualDay(): void {
+    const logbook = getLogbook();
+    const draft = createScheduledDraft(logbook.schedule, findActiveDate(logbook, readNow()));
+    if (findEntry(logbook.entries, draft.date)) return openDay(draft.date, true);
+    const duration = formatDuration(calculateWorkedMinutes(draft.shift));
+    trySave(() => showSuccess(t("home.usualDayLogged", { duration }), saveEntries([draft])));
+  }
+
+  return { recordTap, logUsualDay };
+}

@@ -1,0 +1,52 @@
+import { useEffect, useEffectEvent, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { Linking } from "react-native";
+
+import { useAsyncTask } from "@/src/shared/hooks/useAsyncTask";
+import { useForegroundCount } from "@/src/shared/hooks/useForegroundCount";
+import { useSaveSettings } from "@/src/shared/hooks/useSaveSettings";
+import { useFeedback } from "@/src/shared/providers/FeedbackProvider";
+import { useServices } from "@/src/shared/providers/useServices";
+import { useLogbook } from "@/src/shared/store/useLogbook";
+
+interface ReminderSwitch {
+  /** True after a denial, and when permission is missing while the reminder is on. */
+  needsPermission: boolean;
+  setReminderOn: (isOn: boolean) => void;
+  openPermissionSettings: () => void;
+}
+
+export function useReminderSwitch(): ReminderSwitch {
+  const { t } = useTranslation();
+  const { notificationScheduler } = useServices();
+  const { reminderOn } = useLogbook().settings;
+  const saveSettings = useSaveSettings();
+  const { showError } = useFeedback();
+  const { runTask } = useAsyncTask();
+  const foregroundCount = useForegroundCount();
+  const [hasPermission, setHasPermission] = useState(true);
+  const [hasRequested, setHasRequested] = useState(false);
+
+  function handleError(cause: unknown): void {
+    showError({ title: t("reminder.failedTitle"), message: t("reminder.failedMessage"), cause });
+  }
+
+  const refreshPermission = useEffectEvent(() => {
+    notificationScheduler.hasPermission().then(setHasPermission, handleError);
+  });
+  useEffect(() => refreshPermission(), [foregroundCount]);
+
+  async function enableReminder(): Promise<void> {
+    const isGranted = await notificationScheduler.requestPermission();
+    setHasRequested(true);
+    setHasPermission(isGranted);
+    if (isGranted) saveSettings({ reminderOn: true });
+  }
+
+  return {
+    needsPermission: !hasPermission && (reminderOn || hasRequested),
+    setReminderOn: (isOn) =>
+      isOn ? runTask(enableReminder, handleError) : saveSettings({ reminderOn: false }),
+    openPermissionSettings: () => runTask(async () => Linking.openSettings(), handleError),
+  };
+}
