@@ -5,12 +5,12 @@ import { TimePicker } from "react-native-paper-dates";
 import { MINUTES_PER_HOUR, toClockTime, toMinutes } from "@/src/domain/times";
 import type { ClockTime } from "@/src/domain/types";
 
-import { AppDialog } from "./AppDialog";
-import { TypedTimeFields } from "./TypedTimeFields";
 import { ActionButton } from "../atoms/ActionButton";
 import { ButtonRow } from "../atoms/ButtonRow";
 import { IconButton } from "../atoms/IconButton";
 import { useFormatter } from "../providers/LocaleProvider";
+import { AppDialog } from "./AppDialog";
+import { TypedTimeFields } from "./TypedTimeFields";
 
 const DIAL_FONT_SIZE = 44;
 

@@ -3,8 +3,8 @@ import { useStore } from "zustand";
 
 import type { Logbook } from "@/src/domain/types";
 
-import { requireLogbook, type LogbookActions, type LogbookStore } from "./createLogbookStore";
 import { useRequiredContext } from "../hooks/useRequiredContext";
+import { requireLogbook, type LogbookActions, type LogbookStore } from "./createLogbookStore";
 
 export const LogbookStoreContext = createContext<LogbookStore | null>(null);
 

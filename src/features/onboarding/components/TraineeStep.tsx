@@ -9,8 +9,8 @@ import { Logo } from "@/src/shared/atoms/Logo";
 import { FormTextField } from "@/src/shared/components/FormTextField";
 import { SPACE } from "@/src/shared/theme/tokens";
 
-import { StepHeading } from "./StepHeading";
 import type { OnboardingForm } from "../helpers/onboardingSchema";
+import { StepHeading } from "./StepHeading";
 
 const COMMON_REQUIRED_HOURS = ["240", "300", "486", "500", "600"];
 

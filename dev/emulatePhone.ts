@@ -1,0 +1,57 @@
+import { Appearance, BackHandler, Dimensions, type ScaledSize } from "react-native";
+
+import { CAPPED_FONT_SCALE, MAX_FONT_SCALE } from "@/src/shared/theme/tokens";
+
+import type { DevOptions } from "./devOptions";
+
+const MAX_PHONE_WIDTH = 430;
+
+function addPageStyles(fontScale: number): void {
+  const style = document.createElement("style");
+  style.textContent = `
+    html body { background: #8c8982 !important; }
+    #root { max-width: ${MAX_PHONE_WIDTH}px; margin: 0 auto; overflow: clip; }
+    [dir="auto"]:not([style*="Ionicons"]) { zoom: ${Math.min(fontScale, MAX_FONT_SCALE)}; }
+    [dir="auto"][data-testid="scale-capped-text"] { zoom: ${Math.min(fontScale, CAPPED_FONT_SCALE)}; }
+  `;
+  document.head.append(style);
+}
+
+function emulateWindowSize(fontScale: number): void {
+  const getBrowserSize = Dimensions.get.bind(Dimensions);
+  const addBrowserListener = Dimensions.addEventListener.bind(Dimensions);
+  const getPhoneSize = (): ScaledSize => {
+    const size = getBrowserSize("window");
+    return { ...size, width: Math.min(size.width, MAX_PHONE_WIDTH), fontScale };
+  };
+  Dimensions.get = getPhoneSize;
+  Dimensions.addEventListener = (type, listener) =>
+    addBrowserListener(type, () => listener({ window: getPhoneSize(), screen: getPhoneSize() }));
+}
+
+/** The Escape key is the Android back button. */
+function emulateBackButton(): void {
+  type Listener = Parameters<typeof BackHandler.addEventListener>[1];
+  let listeners: Listener[] = [];
+  BackHandler.addEventListener = (_, listener) => {
+    listeners = [listener, ...listeners];
+    return { remove: () => (listeners = listeners.filter((other) => other !== listener)) };
+  };
+  window.addEventListener("keydown", ({ key, timeStamp }) => {
+    if (key === "Escape")
+      listeners.some((listener) => listener({ type: "hardwareBackPress", timeStamp }));
+  });
+}
+
+/** Supplies the phone settings and hardware that react-native-web lacks. */
+export function emulatePhone({ fontScale = 1, theme, language }: DevOptions): void {
+  addPageStyles(fontScale);
+  emulateWindowSize(fontScale);
+  emulateBackButton();
+  Appearance.setColorScheme = (scheme) => {
+    document.documentElement.style.colorScheme =
+      scheme === "unspecified" ? (theme ?? "light dark") : scheme;
+  };
+  if (theme) Appearance.getColorScheme = () => theme;
+  if (language) Object.defineProperty(navigator, "languages", { value: [`${language}-PH`] });
+}

@@ -1,0 +1,3 @@
+import type { GalleryState } from "../galleryState";
+
+export const SPREADSHEET_STATES: GalleryState[] = [];

@@ -1,0 +1,15 @@
+import { registerRootComponent } from "expo";
+import initSqlJs from "sql.js";
+import sqlWasmUrl from "sql.js/dist/sql-wasm-browser.wasm";
+
+import { AppRoot } from "@/src/AppRoot";
+
+import { createDevServices } from "./createDevServices";
+import { parseDevOptions } from "./devOptions";
+import { emulatePhone } from "./emulatePhone";
+
+const options = parseDevOptions(window.location.search);
+const services = createDevServices(options, initSqlJs({ locateFile: () => sqlWasmUrl }));
+
+emulatePhone(options);
+registerRootComponent(() => <AppRoot createServices={() => services} />);
