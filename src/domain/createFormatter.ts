@@ -27,7 +27,7 @@ interface FormatterOptions {
 /** The functions of `formatDateTime`, bound to the user's preferences. */
 export interface Formatter {
   uses24HourClock: boolean;
-  /** Adds the year to a date outside this year. */
+  /** Adds the year where it is not obvious. */
   formatDate: (date: LocalDate, style: DateStyle) => string;
   /** Never has a year: `Mar 1 – 7` or `Mar 29 – Apr 4`. */
   formatWeek: (range: DateRange) => string;

@@ -1,9 +1,11 @@
 import filipinoLocale from "dayjs/locale/tl-ph";
 
-import { toDayjs } from "./dates";
+import { countDaysBetween, toDayjs } from "./dates";
 import type { ClockTime, Language, LocalDate, Weekday } from "./types";
 
 const DAYJS_LOCALES: Record<Language, string | ILocale> = { en: "en", fil: filipinoLocale };
+
+const OBVIOUS_YEAR_DAYS = 180;
 
 const DATE_PATTERNS = {
   /** Mar 17 */
@@ -32,14 +34,16 @@ export function formatDate(date: LocalDate, style: DateStyle, language: Language
   return toDayjs(date).locale(DAYJS_LOCALES[language]).format(DATE_PATTERNS[style]);
 }
 
-/** Like `formatDate`, but a style that ends with the day gains the year if it is not this year. */
+/** Like `formatDate`, but adds the year where it is not obvious: another year, over 180 days away. */
 export function formatDateFromToday(
   date: LocalDate,
   style: DateStyle,
   { language, today }: { language: Language; today: LocalDate },
 ): string {
   const year = date.slice(0, 4);
-  const needsYear = DATE_PATTERNS[style].endsWith("D") && !today.startsWith(year);
+  const isYearObvious =
+    today.startsWith(year) || Math.abs(countDaysBetween(today, date)) <= OBVIOUS_YEAR_DAYS;
+  const needsYear = DATE_PATTERNS[style].endsWith("D") && !isYearObvious;
   return formatDate(date, style, language) + (needsYear ? `, ${year}` : "");
 }
 

@@ -16,5 +16,15 @@ interface IconProps {
 /** Decorative: the control or the text beside it carries the meaning. */
 export function Icon({ name, size = "md", color = "foreground" }: IconProps): ReactNode {
   const palette = usePalette();
-  return <Ionicons name={name} size={ICON_SIZE[size]} color={palette[color]} aria-hidden />;
+  // A few glyphs are narrower than their size.
+  const squareStyle = { minWidth: ICON_SIZE[size], textAlign: "center" } as const;
+  return (
+    <Ionicons
+      name={name}
+      size={ICON_SIZE[size]}
+      color={palette[color]}
+      style={squareStyle}
+      aria-hidden
+    />
+  );
 }

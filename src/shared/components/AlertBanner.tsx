@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, View, type ViewStyle } from "react-native";
 
 import { AppText } from "../atoms/AppText";
 import { Icon, type IconGlyph } from "../atoms/Icon";
@@ -16,6 +16,7 @@ interface AlertBannerProps {
   icon?: IconGlyph;
   /** The remedy. It makes the whole banner a button. */
   action?: { label: string; onPress: () => void };
+  style?: ViewStyle;
 }
 
 export function AlertBanner({
@@ -24,11 +25,12 @@ export function AlertBanner({
   tone = "warning",
   icon = "alert-circle",
   action,
+  style,
 }: AlertBannerProps): ReactNode {
   const palette = usePalette();
   const isLargeText = useIsLargeText();
   const color = TONES[tone].content;
-  const style = [styles.banner, { backgroundColor: palette[TONES[tone].container] }];
+  const bannerStyle = [styles.banner, { backgroundColor: palette[TONES[tone].container] }, style];
   const actionText = action && (
     <AppText
       variant="label"
@@ -57,12 +59,12 @@ export function AlertBanner({
     </>
   );
 
-  if (!action) return <View style={style}>{content}</View>;
+  if (!action) return <View style={bannerStyle}>{content}</View>;
   return (
     <Touchable
       aria-label={[action.label, title, message].filter(Boolean).join(", ")}
       onPress={action.onPress}
-      style={style}
+      style={bannerStyle}
     >
       {content}
     </Touchable>

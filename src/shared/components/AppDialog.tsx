@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { useDeferredValue, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
 import { Modal } from "react-native-paper";
@@ -28,10 +28,12 @@ export function AppDialog({
 }: AppDialogProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  // False on the first render only, because Paper fades in when `visible` changes.
+  const isVisible = useDeferredValue(true, false);
   return (
     <Overlay>
       <Modal
-        visible
+        visible={isVisible}
         overlayAccessibilityLabel={t("common.dismiss")}
         onDismiss={onDismiss}
         style={[styles.frame, isAtTop && styles.frameAtTop]}

@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { Snackbar } from "react-native-paper";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useAnnouncement } from "../hooks/useAnnouncement";
 import { MAX_FONT_SCALE, MIN_TOUCH_TARGET, RADIUS, SPACE } from "../theme/tokens";
@@ -11,6 +12,8 @@ const UNDO_DURATION_MS = 7000;
 // Clears the tab bar and the Quick Log button above it, so that Undo never covers a control.
 const BOTTOM_OFFSET = 128;
 
+export type MessageEdge = "top" | "bottom";
+
 export interface SnackbarMessage {
   id: number;
   text: string;
@@ -19,14 +22,17 @@ export interface SnackbarMessage {
 
 interface MessageSnackbarProps {
   message: SnackbarMessage;
+  edge: MessageEdge;
   onDismiss: () => void;
 }
 
 export function MessageSnackbar({
   message: { text, onUndo },
+  edge,
   onDismiss,
 }: MessageSnackbarProps): ReactNode {
   const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
   useAnnouncement(text);
   return (
     <Snackbar
@@ -43,7 +49,7 @@ export function MessageSnackbar({
       }
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       onDismiss={onDismiss}
-      wrapperStyle={styles.wrapper}
+      wrapperStyle={edge === "top" ? { top: insets.top } : { bottom: BOTTOM_OFFSET }}
       style={styles.snackbar}
     >
       {text}
@@ -52,7 +58,6 @@ export function MessageSnackbar({
 }
 
 const styles = StyleSheet.create({
-  wrapper: { bottom: BOTTOM_OFFSET },
   snackbar: { marginHorizontal: SPACE.lg, borderRadius: RADIUS.control },
   undoButton: { minHeight: MIN_TOUCH_TARGET },
   undoLabel: { textDecorationLine: "underline" },

@@ -1,9 +1,11 @@
 import BottomSheet, {
   BottomSheetBackdrop,
+  BottomSheetFooter,
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
+  type BottomSheetFooterProps,
 } from "@gorhom/bottom-sheet";
-import { useEffect, useRef, type ReactNode } from "react";
+import { useEffect, useRef, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -13,7 +15,7 @@ import { TitleBlock } from "../atoms/TitleBlock";
 import { useBackButton } from "../hooks/useBackButton";
 import type { SheetController } from "../hooks/useSheetController";
 import { createStylesHook } from "../theme/createStylesHook";
-import { DURATION_MS, RADIUS, SPACE } from "../theme/tokens";
+import { CONTROL_HEIGHT, DURATION_MS, RADIUS, SPACE } from "../theme/tokens";
 import { Overlay } from "./Overlay";
 
 const ANIMATION = { duration: DURATION_MS.sheet };
@@ -42,21 +44,44 @@ interface ModalSheetProps {
   controller: SheetController;
   title: string;
   subtitle?: string;
+  /** Buttons that stay visible while the content scrolls. */
+  actions?: ReactNode;
   children: ReactNode;
 }
 
 /** Opens when it is mounted, as tall as its content, and scrolls if that does not fit. */
-export function ModalSheet({ controller, title, subtitle, children }: ModalSheetProps): ReactNode {
+export function ModalSheet({
+  controller,
+  title,
+  subtitle,
+  actions,
+  children,
+}: ModalSheetProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { height: windowHeight } = useWindowDimensions();
   const sheetRef = useRef<BottomSheet>(null);
 
+  const [footerHeight, setFooterHeight] = useState(CONTROL_HEIGHT + SPACE.xl + insets.bottom);
+
   useBackButton(controller.dismiss);
   useEffect(() => {
     if (controller.isClosing) sheetRef.current?.forceClose();
   }, [controller.isClosing]);
+
+  function renderFooter(footerProps: BottomSheetFooterProps): ReactNode {
+    return (
+      <BottomSheetFooter {...footerProps}>
+        <View
+          onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+          style={[styles.footer, { paddingBottom: insets.bottom + SPACE.md }]}
+        >
+          {actions}
+        </View>
+      </BottomSheetFooter>
+    );
+  }
 
   return (
     <Overlay>
@@ -71,6 +96,7 @@ export function ModalSheet({ controller, title, subtitle, children }: ModalSheet
         backdropComponent={SheetBackdrop}
         backgroundComponent={null}
         handleComponent={SheetHandle}
+        footerComponent={actions ? renderFooter : undefined}
         onClose={controller.dismiss}
         style={styles.sheet}
       >
@@ -79,7 +105,10 @@ export function ModalSheet({ controller, title, subtitle, children }: ModalSheet
             role="dialog"
             aria-label={title}
             onAccessibilityEscape={controller.dismiss}
-            style={[styles.content, { marginBottom: insets.bottom }]}
+            style={[
+              styles.content,
+              { paddingBottom: actions ? footerHeight : insets.bottom + SPACE.lg },
+            ]}
           >
             <View style={styles.header}>
               <TitleBlock title={title} subtitle={subtitle} />
@@ -113,6 +142,7 @@ const useStyles = createStylesHook((palette) => ({
     borderRadius: RADIUS.pill,
     backgroundColor: palette.outlineControl,
   },
-  content: { gap: SPACE.md, paddingHorizontal: SPACE.lg, paddingBottom: SPACE.lg },
+  content: { gap: SPACE.md, paddingHorizontal: SPACE.lg },
+  footer: { paddingHorizontal: SPACE.lg, paddingTop: SPACE.md, backgroundColor: palette.surface },
   header: { flexDirection: "row", alignItems: "center", gap: SPACE.md },
 }));

@@ -1,6 +1,7 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import type { ViewStyle } from "react-native";
 
 import { listEntriesToReview } from "@/src/domain/review";
 import type { DayEntry } from "@/src/domain/types";
@@ -13,10 +14,11 @@ import { AlertBanner } from "./AlertBanner";
 interface ReviewBannerProps {
   /** The entries that the screen covers. Nothing is rendered if none of them needs review. */
   entries: readonly DayEntry[];
+  style?: ViewStyle;
 }
 
 /** Names the latest entry to review, and opens its editor with the scheduled time filled in. */
-export function ReviewBanner({ entries }: ReviewBannerProps): ReactNode {
+export function ReviewBanner({ entries, style }: ReviewBannerProps): ReactNode {
   const { t } = useTranslation();
   const { formatDate } = useFormatter();
   const reviews = listEntriesToReview(entries, useActiveDate());
@@ -26,6 +28,7 @@ export function ReviewBanner({ entries }: ReviewBannerProps): ReactNode {
   const otherCount = reviews.length - 1;
   return (
     <AlertBanner
+      style={style}
       title={t(`review.title.${latest.reason}`, { date: formatDate(latest.date, "long") })}
       message={
         otherCount > 0

@@ -9,6 +9,7 @@ import { WEEKDAYS, type Schedule, type Weekday } from "@/src/domain/types";
 
 import { FieldError } from "../atoms/FieldError";
 import { FilterChip } from "../atoms/FilterChip";
+import { useIsLargeText } from "../hooks/useIsLargeText";
 import { useFormatter } from "../providers/LocaleProvider";
 import { RADIUS, SPACE } from "../theme/tokens";
 import { toggleItem } from "../toggleItem";
@@ -24,6 +25,7 @@ interface ScheduleFieldsProps {
 export function ScheduleFields({ schedule, onChange }: ScheduleFieldsProps): ReactNode {
   const { t } = useTranslation();
   const { formatWeekday } = useFormatter();
+  const isLargeText = useIsLargeText();
 
   function handleToggleWorkday(weekday: Weekday): void {
     const selectedDays = toggleItem(schedule.workdays, weekday);
@@ -47,7 +49,7 @@ export function ScheduleFields({ schedule, onChange }: ScheduleFieldsProps): Rea
               spokenLabel={formatWeekday(weekday, "long")}
               isSelected={schedule.workdays.includes(weekday)}
               onPress={() => handleToggleWorkday(weekday)}
-              style={styles.weekday}
+              style={[styles.weekday, isLargeText && styles.wideWeekday]}
             />
           ))}
         </View>
@@ -61,9 +63,10 @@ export function ScheduleFields({ schedule, onChange }: ScheduleFieldsProps): Rea
 
 const styles = StyleSheet.create({
   weekdays: { flexDirection: "row", flexWrap: "wrap", gap: SPACE.xs },
+  wideWeekday: { flexBasis: "23%", flexGrow: 0 },
   weekday: {
     flexGrow: 1,
-    minWidth: "12%",
+    flexBasis: "12%",
     paddingHorizontal: SPACE.xxs,
     borderRadius: RADIUS.control,
   },

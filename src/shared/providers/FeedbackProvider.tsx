@@ -4,7 +4,11 @@ import { useTranslation } from "react-i18next";
 import { RecordLimitError } from "@/src/domain/limits";
 
 import { ErrorDialog, type ErrorNotice } from "../components/ErrorDialog";
-import { MessageSnackbar, type SnackbarMessage } from "../components/MessageSnackbar";
+import {
+  MessageSnackbar,
+  type MessageEdge,
+  type SnackbarMessage,
+} from "../components/MessageSnackbar";
 import { OverlayHost } from "../components/Overlay";
 import { playErrorHaptic, playSuccessHaptic } from "../haptics";
 import { useRequiredContext } from "../hooks/useRequiredContext";
@@ -14,6 +18,7 @@ interface Feedback {
   /** Shows a snackbar. */
   showMessage: (text: string) => void;
   hideMessage: () => void;
+  setMessageEdge: (edge: MessageEdge) => void;
   /** Confirms a write with a haptic and a snackbar, which offers `undo` if it is given. */
   showSuccess: (text: string, undo?: Undo) => void;
   /** Shows a dialog, so that a failure cannot be missed. */
@@ -31,6 +36,7 @@ interface FeedbackProviderProps {
 export function FeedbackProvider({ children }: FeedbackProviderProps): ReactNode {
   const { t } = useTranslation();
   const [message, setMessage] = useState<SnackbarMessage | null>(null);
+  const [messageEdge, setMessageEdge] = useState<MessageEdge>("bottom");
   const [errorNotice, setErrorNotice] = useState<ErrorNotice | null>(null);
 
   function showMessage(text: string, onUndo?: () => void): void {
@@ -69,11 +75,20 @@ export function FeedbackProvider({ children }: FeedbackProviderProps): ReactNode
   }
 
   return (
-    <FeedbackContext value={{ showMessage, hideMessage, showSuccess, showError, trySave }}>
+    <FeedbackContext
+      value={{ showMessage, hideMessage, setMessageEdge, showSuccess, showError, trySave }}
+    >
       {/* Sheets and dialogs render in this host: inside the context, and above the snackbar. */}
       <OverlayHost>
         {children}
-        {message && <MessageSnackbar key={message.id} message={message} onDismiss={hideMessage} />}
+        {message && (
+          <MessageSnackbar
+            key={message.id}
+            message={message}
+            edge={messageEdge}
+            onDismiss={hideMessage}
+          />
+        )}
         {errorNotice && <ErrorDialog notice={errorNotice} onDismiss={() => setErrorNotice(null)} />}
       </OverlayHost>
     </FeedbackContext>

@@ -1,13 +1,13 @@
 import type { ReactNode } from "react";
 
-import { OverlayHost } from "@/src/shared/components/Overlay";
+import { OverlayScreen } from "@/src/shared/components/OverlayScreen";
 
 import { ResetDialog } from "../components/ResetDialog";
 
 export function ResetScreen(): ReactNode {
   return (
-    <OverlayHost>
+    <OverlayScreen>
       <ResetDialog />
-    </OverlayHost>
+    </OverlayScreen>
   );
 }

@@ -47,10 +47,29 @@ export function DaySummarySheet({ date }: DaySummarySheetProps): ReactNode {
     });
   }
 
+  const actions = (
+    <Columns>
+      {entry && (
+        <ActionButton
+          kind="destructive"
+          icon="trash-outline"
+          label={t("common.delete")}
+          onPress={() => setIsConfirmingDelete(true)}
+        />
+      )}
+      <ActionButton
+        icon="create-outline"
+        label={t(entry ? "common.edit" : "day.logTitle")}
+        onPress={() => handleNavigate(`/day/${date}/edit`)}
+      />
+    </Columns>
+  );
+
   return (
     <>
       <ModalSheet
         controller={sheet}
+        actions={actions}
         title={formatDate(date, "full")}
         subtitle={
           entry
@@ -60,21 +79,6 @@ export function DaySummarySheet({ date }: DaySummarySheetProps): ReactNode {
       >
         {entry && <EntryDetails entry={entry} onFix={() => handleNavigate(getFixPath(date))} />}
         <DayNotes date={date} onNavigate={handleNavigate} />
-        <Columns>
-          {entry && (
-            <ActionButton
-              kind="destructive"
-              icon="trash-outline"
-              label={t("common.delete")}
-              onPress={() => setIsConfirmingDelete(true)}
-            />
-          )}
-          <ActionButton
-            icon="create-outline"
-            label={t(entry ? "common.edit" : "day.logTitle")}
-            onPress={() => handleNavigate(`/day/${date}/edit`)}
-          />
-        </Columns>
       </ModalSheet>
       {isConfirmingDelete && (
         <ConfirmDialog

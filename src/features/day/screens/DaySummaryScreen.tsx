@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 
 import { NotFoundScreen } from "@/src/shared/components/NotFoundScreen";
-import { OverlayHost } from "@/src/shared/components/Overlay";
+import { OverlayScreen } from "@/src/shared/components/OverlayScreen";
 import { useDateParameter } from "@/src/shared/hooks/useDateParameter";
 
 import { DaySummarySheet } from "../components/DaySummarySheet";
@@ -9,9 +9,9 @@ import { DaySummarySheet } from "../components/DaySummarySheet";
 export function DaySummaryScreen(): ReactNode {
   const date = useDateParameter();
   return date ? (
-    <OverlayHost>
+    <OverlayScreen>
       <DaySummarySheet date={date} />
-    </OverlayHost>
+    </OverlayScreen>
   ) : (
     <NotFoundScreen />
   );

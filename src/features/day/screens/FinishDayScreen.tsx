@@ -3,7 +3,7 @@ import { useState, type ReactNode } from "react";
 import { proposeCompleteDay } from "@/src/domain/dayProposal";
 import { findEntry } from "@/src/domain/entryLookup";
 import { NotFoundScreen } from "@/src/shared/components/NotFoundScreen";
-import { OverlayHost } from "@/src/shared/components/Overlay";
+import { OverlayScreen } from "@/src/shared/components/OverlayScreen";
 import { useDateParameter } from "@/src/shared/hooks/useDateParameter";
 import { useLogbook } from "@/src/shared/store/useLogbook";
 
@@ -18,8 +18,8 @@ export function FinishDayScreen(): ReactNode {
   const proposal = entry?.type === "work" ? proposeCompleteDay(entry) : null;
   if (!entry || !proposal) return <NotFoundScreen />;
   return (
-    <OverlayHost>
+    <OverlayScreen>
       <FinishDaySheet entry={entry} proposal={proposal} />
-    </OverlayHost>
+    </OverlayScreen>
   );
 }

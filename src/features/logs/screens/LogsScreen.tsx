@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { SectionList } from "react-native";
+import { SectionList, StyleSheet } from "react-native";
 
 import { formatDuration } from "@/src/domain/formatFigures";
 import { groupEntriesByMonth } from "@/src/domain/monthSummary";
@@ -14,6 +14,7 @@ import { EmptyView } from "@/src/shared/components/EmptyView";
 import { ListHeading } from "@/src/shared/components/ListHeading";
 import { ListRowFrame } from "@/src/shared/components/ListRowFrame";
 import { PinnedContent } from "@/src/shared/components/PinnedContent";
+import { ReviewBanner } from "@/src/shared/components/ReviewBanner";
 import { Screen } from "@/src/shared/components/Screen";
 import { TopBar } from "@/src/shared/components/TopBar";
 import { useContentStyle } from "@/src/shared/hooks/useContentStyle";
@@ -21,7 +22,7 @@ import { openDayEditor } from "@/src/shared/navigation";
 import { useReadNow } from "@/src/shared/providers/ClockProvider";
 import { useFormatter } from "@/src/shared/providers/LocaleProvider";
 import { useLogbook } from "@/src/shared/store/useLogbook";
-import { LIST_WINDOW } from "@/src/shared/theme/tokens";
+import { LIST_WINDOW, SPACE } from "@/src/shared/theme/tokens";
 import { toggleItem } from "@/src/shared/toggleItem";
 
 export function LogsScreen(): ReactNode {
@@ -74,6 +75,7 @@ export function LogsScreen(): ReactNode {
         keyExtractor={({ date }) => date}
         stickySectionHeadersEnabled
         contentContainerStyle={contentStyle}
+        ListHeaderComponent={<ReviewBanner entries={shownEntries} style={styles.banner} />}
         renderSectionHeader={({ section }) => (
           <ListHeading title={formatMonth(section.key)} value={formatTotal(section.data)} />
         )}
@@ -106,3 +108,5 @@ export function LogsScreen(): ReactNode {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ banner: { marginBottom: SPACE.md } });

@@ -1,0 +1,75 @@
+import {
+  buildLogbook,
+  buildStraightShift,
+  buildWorkEntry,
+  NIGHT_SCHEDULE,
+  NIGHT_SHIFT,
+  SPLIT_SHIFT,
+} from "@/test/builders";
+import { parseMoment, tapQuickLog } from "@/test/tapQuickLog";
+
+import { findActiveDate } from "../activeDate";
+import { getReviewReason, listEntriesToReview, proposeReviewFix } from "../review";
+
+const MORNING_ONLY = { pmIn: null, pmOut: null };
+
+describe("getReviewReason", () => {
+  it.each([
+    ["a blank time out", { pmOut: null }, "missingTimeOut"],
+    ["a blank time in", { amIn: null }, "missingTimeIn"],
+    ["a morning that runs to 17:00", { ...MORNING_ONLY, amOut: "17:00" }, "missingLunch"],
+    ["a morning that ends at 14:00", { ...MORNING_ONLY, amOut: "14:00" }, null],
+    [
+      "a session that starts after lunch began",
+      { ...MORNING_ONLY, amIn: "12:30", amOut: "17:00" },
+      null,
+    ],
+    ["a straight shift through lunch", buildStraightShift("08:00", "17:00"), null],
+    ["a complete day", {}, null],
+  ])("for %s on the next day", (_, fields, expectedReason) => {
+    expect(getReviewReason(buildWorkEntry(fields), "2027-01-12")).toBe(expectedReason);
+  });
+
+  it("does not flag today's open session", () => {
+    expect(getReviewReason(buildWorkEntry({ pmOut: null }), "2027-01-11")).toBeNull();
+  });
+
+  it.each([
+    ["01-12 13:59", 0],
+    ["01-12 14:00", 1],
+  ])(
+    "flags an open night shift only once Quick Log cannot close it (%s)",
+    (moment, expectedCount) => {
+      const logbook = tapQuickLog(buildLogbook({ schedule: NIGHT_SCHEDULE }), ["22:00"]);
+
+      expect(
+        listEntriesToReview(logbook.entries, findActiveDate(logbook, parseMoment(moment))),
+      ).toHaveLength(expectedCount);
+    },
+  );
+});
+
+describe("proposeReviewFix", () => {
+  it("suggests the scheduled time out", () => {
+    expect(proposeReviewFix(buildWorkEntry({ pmOut: null }))).toEqual({
+      shift: SPLIT_SHIFT,
+      suggestedFields: ["pmOut"],
+    });
+  });
+
+  it("ends an open night shift on the next day", () => {
+    const entry = buildWorkEntry({
+      ...buildStraightShift("22:00", null),
+      scheduledShift: NIGHT_SHIFT,
+    });
+
+    expect(proposeReviewFix(entry)?.shift).toEqual(NIGHT_SHIFT);
+  });
+
+  it.each([
+    ["split", { amIn: null, amOut: null, pmIn: "17:30", pmOut: null }],
+    ["straight", buildStraightShift("17:30", null)],
+  ])("suggests nothing for a %s session that starts after the scheduled end", (_, fields) => {
+    expect(proposeReviewFix(buildWorkEntry(fields))).toBeNull();
+  });
+});
