@@ -6,13 +6,18 @@ import { toLabelPattern, type ControlRole } from "./labelPattern";
 /** A Wednesday afternoon. */
 const DEFAULT_NOW = "2027-03-17T15:24";
 
-/** Opens a route of the dev entry, relative to the page's base URL, and waits for its first screen. */
-export async function openApp(page: Page, route: string, options: DevOptions = {}): Promise<void> {
+/** The result is relative to the page's base URL. */
+export function getAppUrl(route: string, options: DevOptions): string {
   const query = Object.entries({ now: DEFAULT_NOW, ...options })
     .filter(([, value]) => value !== undefined)
     .map(([name, value]) => `${name}=${value}`)
     .join("&");
-  await page.goto(`${route}${route.includes("?") ? "&" : "?"}${query}`);
+  return `${route}${route.includes("?") ? "&" : "?"}${query}`;
+}
+
+/** Opens a route of the dev entry and waits for its first screen. */
+export async function openApp(page: Page, route: string, options: DevOptions = {}): Promise<void> {
+  await page.goto(getAppUrl(route, options));
   await page.getByRole("heading").first().waitFor();
 }
 

@@ -12,7 +12,7 @@ export interface TestDatabase extends DatabaseFile {
   /** Reads the rows themselves, not the store. Throws before onboarding. */
   readSavedLogbook(): Logbook;
   runSql(sql: string): unknown[][];
-  quarantinedFiles: Uint8Array[];
+  quarantinedFiles: unknown[];
 }
 
 /** Real SQLite in memory, under the app's own repository. `fileBytes` is an existing database file. */
@@ -20,7 +20,7 @@ export async function createTestDatabase(fileBytes?: Uint8Array): Promise<TestDa
   const { Database } = await initSqlJs();
   let client = new Database(fileBytes);
   let statementsUntilFailure = Infinity;
-  const quarantinedFiles: Uint8Array[] = [];
+  const quarantinedFiles: unknown[] = [];
 
   // Drizzle calls its logger just before each statement, BEGIN and COMMIT included.
   function logQuery(sql: string): void {
@@ -33,7 +33,7 @@ export async function createTestDatabase(fileBytes?: Uint8Array): Promise<TestDa
     quarantinedFiles,
     openRepository: () => createSqliteRepository(drizzle(client, { logger: { logQuery } })),
     async quarantineFile() {
-      quarantinedFiles.push(client.export());
+      quarantinedFiles.push(client);
       client = new Database();
     },
     failStatement(statementNumber) {

@@ -5,10 +5,10 @@ import { toLabelPattern, type ControlRole } from "@/dev/labelPattern";
 import { toTypedTime } from "@/src/domain/typedTime";
 import { DURATION_MS } from "@/src/shared/theme/tokens";
 
-/** Lets promises settle and a closing sheet finish, and then whatever those started. */
+/** Lets promises settle and animations finish, and then whatever those started. */
 export async function flushUpdates(): Promise<void> {
-  await act(() => jest.advanceTimersByTimeAsync(DURATION_MS.sheet));
-  await act(() => jest.advanceTimersByTimeAsync(DURATION_MS.sheet));
+  await act(() => jest.advanceTimersByTimeAsync(DURATION_MS.figure));
+  await act(() => jest.advanceTimersByTimeAsync(DURATION_MS.figure));
 }
 
 /** A string matches the accessible name up to a comma: "Logs" finds "Logs, 3 saved days". */
@@ -51,11 +51,19 @@ export function setClock(localTime: string): void {
   jest.setSystemTime(new Date(localTime));
 }
 
-export async function returnToForeground(): Promise<void> {
+export async function setAppState(appState: "active" | "background"): Promise<void> {
   const { calls, results } = jest.mocked(AppState.addEventListener).mock;
   const activeCalls = calls.filter(
     ([type], index) => type === "change" && results[index]?.value.remove.mock.calls.length === 0,
   );
-  act(() => activeCalls.forEach(([, listener]) => listener("active")));
+  act(() => activeCalls.forEach(([, listener]) => listener(appState)));
   await flushUpdates();
+}
+
+export function expectRing(loggedHours: number, requiredHours = 486): void {
+  expect(
+    screen.getByRole("img", {
+      name: new RegExp(`^${loggedHours} of ${requiredHours} hours logged`),
+    }),
+  ).toBeVisible();
 }

@@ -7,6 +7,7 @@ import type { Logbook } from "@/src/domain/types";
 import { Screen } from "@/src/shared/components/Screen";
 import { ScrollContent } from "@/src/shared/components/ScrollContent";
 import { TopBar } from "@/src/shared/components/TopBar";
+import { useShowReminderError } from "@/src/shared/hooks/useShowReminderError";
 import { useFeedback } from "@/src/shared/providers/FeedbackProvider";
 import { useServices } from "@/src/shared/providers/useServices";
 import { useLogbookActions, useLogbookStore } from "@/src/shared/store/useLogbook";
@@ -21,6 +22,7 @@ export function RestoreScreen(): ReactNode {
   const currentLogbook = useStore(useLogbookStore(), (state) => state.logbook);
   const { replaceLogbook } = useLogbookActions();
   const { showSuccess } = useFeedback();
+  const showReminderError = useShowReminderError();
   const [isRestored, setIsRestored] = useState(false);
 
   // An effect, because Home becomes a route only in the render that follows the first logbook.
@@ -30,6 +32,9 @@ export function RestoreScreen(): ReactNode {
 
   async function handleRestore(logbook: Logbook): Promise<void> {
     if (currentLogbook) await takeSnapshot(services, currentLogbook, "restore");
+    // A new phone has not been asked yet. After a denial, Settings shows the hint.
+    if (logbook.settings.reminderOn)
+      await services.notificationScheduler.requestPermission().catch(showReminderError);
     replaceLogbook(logbook);
     showSuccess(t("backup.restore.done", { count: logbook.entries.length }));
     setIsRestored(true);

@@ -3,6 +3,7 @@ import { useEffect, useRef } from "react";
 
 import { isCelebrationDue } from "@/src/domain/celebration";
 import { useLogbook } from "@/src/shared/store/useLogbook";
+import { DURATION_MS } from "@/src/shared/theme/tokens";
 
 /** The routes that are neither a sheet nor an editor, and that a change of the total can return to. */
 const INTERRUPTIBLE_ROUTE = /^(\(tabs\).*|logs|month\/\[month\]|settings|report)$/;
@@ -17,7 +18,12 @@ export function useCelebrationTrigger(): void {
   useEffect(() => {
     if (!isDue) hasOpenedRef.current = false;
     if (!isDue || !isInterruptible || hasOpenedRef.current) return;
-    hasOpenedRef.current = true;
-    router.push("/celebration");
+
+    // The delay lets the ring fill, and lets a sheet that the same tap opens come first.
+    const timeoutId = setTimeout(() => {
+      hasOpenedRef.current = true;
+      router.push("/celebration");
+    }, DURATION_MS.figure);
+    return () => clearTimeout(timeoutId);
   }, [isDue, isInterruptible]);
 }

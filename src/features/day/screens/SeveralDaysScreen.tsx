@@ -32,6 +32,8 @@ import { toggleItem } from "@/src/shared/toggleItem";
 import { EntryTypePicker } from "../components/EntryTypePicker";
 import { calculateDraftHours } from "../helpers/calculateDraftHours";
 
+const WORKDAYS_IN_FIVE_WEEKS = 25;
+
 export function SeveralDaysScreen(): ReactNode {
   const { t } = useTranslation();
   const today = useToday();
@@ -71,6 +73,7 @@ export function SeveralDaysScreen(): ReactNode {
       <TopBar exit="close" title={t("day.several.title")} subtitle={t("day.several.subtitle")} />
       <FlatList
         {...LIST_WINDOW}
+        initialNumToRender={WORKDAYS_IN_FIVE_WEEKS}
         data={drafts}
         keyExtractor={({ date }) => date}
         contentContainerStyle={contentStyle}

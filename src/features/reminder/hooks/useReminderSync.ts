@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { toInstant, toLocalMoment } from "@/src/domain/dates";
 import { planReminders } from "@/src/domain/reminderPlan";
 import { useForegroundCount } from "@/src/shared/hooks/useForegroundCount";
-import { useFeedback } from "@/src/shared/providers/FeedbackProvider";
+import { useShowReminderError } from "@/src/shared/hooks/useShowReminderError";
 import { useServices } from "@/src/shared/providers/useServices";
 import { useLogbook } from "@/src/shared/store/useLogbook";
 
@@ -15,15 +15,14 @@ export function useReminderSync(): void {
   const { t } = useTranslation();
   const logbook = useLogbook();
   const services = useServices();
-  const { showError } = useFeedback();
+  const showReminderError = useShowReminderError();
   const foregroundCount = useForegroundCount();
   // Runs are chained, so that an older plan can never finish after a newer one.
   const lastRunRef = useRef(Promise.resolve());
   const hasReportedFailureRef = useRef(false);
 
   const reportFailure = useEffectEvent((cause: unknown) => {
-    if (!hasReportedFailureRef.current)
-      showError({ title: t("reminder.failedTitle"), message: t("reminder.failedMessage"), cause });
+    if (!hasReportedFailureRef.current) showReminderError(cause);
     hasReportedFailureRef.current = true;
   });
 

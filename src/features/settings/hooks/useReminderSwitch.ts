@@ -1,11 +1,10 @@
 import { useEffect, useEffectEvent, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { Linking } from "react-native";
 
 import { useAsyncTask } from "@/src/shared/hooks/useAsyncTask";
 import { useForegroundCount } from "@/src/shared/hooks/useForegroundCount";
 import { useSaveSettings } from "@/src/shared/hooks/useSaveSettings";
-import { useFeedback } from "@/src/shared/providers/FeedbackProvider";
+import { useShowReminderError } from "@/src/shared/hooks/useShowReminderError";
 import { useServices } from "@/src/shared/providers/useServices";
 import { useLogbook } from "@/src/shared/store/useLogbook";
 
@@ -17,19 +16,14 @@ interface ReminderSwitch {
 }
 
 export function useReminderSwitch(): ReminderSwitch {
-  const { t } = useTranslation();
   const { notificationScheduler } = useServices();
   const { reminderOn } = useLogbook().settings;
   const saveSettings = useSaveSettings();
-  const { showError } = useFeedback();
+  const handleError = useShowReminderError();
   const { runTask } = useAsyncTask();
   const foregroundCount = useForegroundCount();
   const [hasPermission, setHasPermission] = useState(true);
   const [hasRequested, setHasRequested] = useState(false);
-
-  function handleError(cause: unknown): void {
-    showError({ title: t("reminder.failedTitle"), message: t("reminder.failedMessage"), cause });
-  }
 
   const refreshPermission = useEffectEvent(() => {
     notificationScheduler.hasPermission().then(setHasPermission, handleError);

@@ -1,0 +1,62 @@
+import AxeBuilder from "@axe-core/playwright";
+import { expect, test, type Page } from "@playwright/test";
+
+import { GALLERY_STATES } from "@/dev/gallery/allStates";
+import { openGalleryState } from "@/dev/gallery/galleryState";
+import { emulateScreen, GALLERY_VARIANTS } from "@/dev/gallery/variants";
+
+/** Lists the texts that run past a side of the screen or of the box that clips them. */
+function listOverflowingTexts(page: Page): Promise<string[]> {
+  return page.evaluate(() => {
+    function isOverflowing(textElement: HTMLElement): boolean {
+      const range = document.createRange();
+      range.selectNodeContents(textElement);
+      const { left, right } = range.getBoundingClientRect();
+      for (let box: HTMLElement | null = textElement; box; box = box.parentElement) {
+        const { overflowX } = getComputedStyle(box);
+        if (overflowX === "auto") return false;
+        const bounds = box.getBoundingClientRect();
+        if (overflowX !== "visible" && (left < bounds.left - 1 || right > bounds.right + 1))
+          return true;
+      }
+      return false;
+    }
+    const textElements = [
+      ...document.querySelectorAll<HTMLElement>('[dir="auto"]:not(input, textarea)'),
+    ];
+    return textElements
+      .filter(
+        (element) =>
+          element.checkVisibility() && element.innerText.trim() && isOverflowing(element),
+      )
+      .map((element) => element.innerText);
+  });
+}
+
+async function listSeriousViolations(page: Page): Promise<string[]> {
+  const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
+  return violations
+    .filter(({ impact }) => impact === "serious" || impact === "critical")
+    .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
+}
+
+for (const state of GALLERY_STATES) {
+  test.describe(state.name, () => {
+    for (const variant of GALLERY_VARIANTS.filter(
+      ({ name }) => name === "small" || name === "font-200",
+    )) {
+      test(`has no horizontal overflow in the ${variant.name} variant`, async ({ page }) => {
+        await emulateScreen(page, variant.screen);
+        await openGalleryState(page, state, variant.options);
+
+        expect(await listOverflowingTexts(page)).toEqual([]);
+      });
+    }
+
+    test("has no serious accessibility violation", async ({ page }) => {
+      await openGalleryState(page, state, {});
+
+      expect(await listSeriousViolations(page)).toEqual([]);
+    });
+  });
+}
