@@ -1,0 +1,1 @@
+export { SpreadsheetScreen as default } from "@/src/features/spreadsheet/screens/SpreadsheetScreen";

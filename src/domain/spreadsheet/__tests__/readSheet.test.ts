@@ -1,0 +1,90 @@
+import { SPLIT_SHIFT } from "@/test/builders";
+import { importDrafts, listRowProblems, readCsvFixture } from "@/test/importCsv";
+
+import { readSheet } from "../readSheet";
+
+const CLEAN_CSV = readCsvFixture("clean.csv");
+
+function findProblem(text: string, name = "hours.csv") {
+  const result = readSheet({ name, text });
+  return result.isValid ? null : result.problem;
+}
+
+it("reads the days of a clean file", () => {
+  expect(importDrafts(CLEAN_CSV)).toMatchObject([
+    { date: "2027-01-11", type: "work", shift: SPLIT_SHIFT, remark: "Orientation" },
+    {
+      date: "2027-01-12",
+      shift: { amIn: "07:45", amOut: "12:05", pmIn: "12:40", pmOut: "17:10" },
+      remark: "Sorted mail, filed forms",
+    },
+    { date: "2027-01-13", type: "holiday" },
+    { date: "2027-01-14", shift: { amIn: null, amOut: null, pmIn: "13:05", pmOut: "17:00" } },
+    { date: "2027-01-15", shift: { amIn: "08:00", amOut: "12:00", pmIn: null, pmOut: null } },
+  ]);
+});
+
+it.each([
+  ["a two-row header, titles and a total", readCsvFixture("two-row-header.csv")],
+  ["cells typed without quotes", readCsvFixture("typed.csv")],
+  ["tabs", CLEAN_CSV.replace(/,(?! )/g, "\t")],
+  ["a space after each delimiter", CLEAN_CSV.replace(/,(?! )/g, ", ")],
+  ["a sep= line", `sep=;\n${CLEAN_CSV.replace(/,(?! )/g, ";")}`],
+  ["a byte-order mark", `\uFEFF${CLEAN_CSV}`],
+  ["CRLF", CLEAN_CSV.replaceAll("\n", "\r\n")],
+  ["CR", CLEAN_CSV.replaceAll("\n", "\r")],
+  ["both CRLF and LF", CLEAN_CSV.replace("\n", "\r\n")],
+  ["seconds", CLEAN_CSV.replace(/\d\d:\d\d/g, "$&:00")],
+  ["a repeated header", CLEAN_CSV.replace("2027-01-14", `${CLEAN_CSV.split("\n")[0]}\n$&`)],
+  ["a total under the last time", `${CLEAN_CSV}Total hours,,,,24:45,,`],
+])("reads the same days from a file with %s", (_, text) => {
+  expect(importDrafts(text)).toEqual(importDrafts(CLEAN_CSV));
+  expect(listRowProblems(text)).toEqual([]);
+});
+
+it("keeps the first row of a file without a header", () => {
+  const drafts = importDrafts("2027-01-11,ABSENT,\n2027-01-12,8:00,17:00");
+
+  expect(drafts.map(({ date }) => date)).toEqual(["2027-01-11", "2027-01-12"]);
+});
+
+describe("refused files", () => {
+  it.each(["hours.xlsx", "HOURS.XLS", "hours.numbers", "hours.ods"])("%s is a workbook", (name) => {
+    expect(findProblem("PK", name)).toEqual({ kind: "workbook" });
+  });
+
+  it.each(["latin1", "utf16le"] as const)("%s text is not UTF-8", (encoding) => {
+    const text = Buffer.from(`${CLEAN_CSV}Parañaque`, encoding).toString("utf8");
+
+    expect(findProblem(text)).toEqual({ kind: "notUtf8" });
+  });
+
+  it.each(["", "\n,,\n", "Date,Time in,Time out\n"])("%j is empty", (text) => {
+    expect(findProblem(text)).toEqual({ kind: "empty" });
+  });
+
+  it("prose is not a table", () => {
+    expect(findProblem("Buy bond paper")).toEqual({ kind: "notTable" });
+  });
+
+  it.each([
+    ["never closes", '"Filed', "Sorted"],
+    ["closes in a later quoted cell", '"Filed', '"Sorted, filed"'],
+    ["is closed by a second ditto mark", '"', '"'],
+  ])("names the row of a quote that %s", (_, firstRemark, secondRemark) => {
+    const text = `Date,In,Out,Remark\n\n2027-01-11,8:00,17:00,${firstRemark}\n2027-01-12,8:00,17:00,${secondRemark}\n`;
+
+    expect(findProblem(text)).toEqual({ kind: "unclosedQuote", rowNumber: 3 });
+  });
+
+  it("accepts 10,000 rows", () => {
+    expect(findProblem("2027-01-11,8:00,17:00\n".repeat(10_000))).toBeNull();
+  });
+
+  it.each([
+    ["10,001 rows", "2027-01-11,8:00,17:00\n".repeat(10_001)],
+    ["101 columns", `2027-01-11${",8:00".repeat(100)}`],
+  ])("%s are over the limit", (_, text) => {
+    expect(findProblem(text)).toEqual({ kind: "tooManyCells" });
+  });
+});

@@ -1,0 +1,88 @@
+import { TIME_FIELDS } from "../types";
+import { getCell, type ColumnMapping, type ImportField } from "./columnMapping";
+import type { SheetRow } from "./parseCsv";
+import type { Sheet } from "./readSheet";
+import type { ShiftCells } from "./readShift";
+import { parseRemarkCell } from "./remarkCell";
+import type { WrittenTime } from "./resolveTimes";
+import { isBlankCell, parseTimeCell } from "./timeCell";
+import {
+  parseBooleanCell,
+  parseBreakCell,
+  parseDayLabel,
+  parseDurationCell,
+  parseModeCell,
+  type DayLabel,
+} from "./valueCells";
+
+/** Every mapped cell of a row but its date. */
+export interface RowCells extends ShiftCells {
+  /** From the type column. */
+  typeLabel: DayLabel | null;
+  /** From a word written in the time columns. */
+  timeLabel: DayLabel | null;
+  isOvertimeApproved: boolean;
+  /** The sheet's own total for the day. */
+  sheetMinutes: number | null;
+  remark: string;
+  /** The first field whose cell is neither blank nor readable. */
+  invalidField: ImportField | null;
+  /** True when the row is longer than the header, so its cells may be in the wrong columns. */
+  hasExtraCells: boolean;
+}
+
+function isRemarkLast({ headerLength }: Sheet, mapping: ColumnMapping): boolean {
+  const lastIndex = Math.max(headerLength - 1, ...Object.values(mapping));
+  return headerLength > 0 && mapping.remark === lastIndex;
+}
+
+function readRemark(row: SheetRow, sheet: Sheet, mapping: ColumnMapping): string {
+  // A last remark that was typed without quotes is split at each delimiter in it.
+  const endIndex = row.cells.findLastIndex((cell) => cell.trim() !== "") + 1;
+  const cell = isRemarkLast(sheet, mapping)
+    ? row.cells.slice(mapping.remark, endIndex).join(sheet.delimiter)
+    : getCell(row, mapping, "remark");
+  // Only an export has a mode column, and its remarks must come back exactly.
+  if (mapping.mode !== undefined) return parseRemarkCell(cell);
+  return isBlankCell(cell) ? "" : parseRemarkCell(cell).trimEnd();
+}
+
+export function parseRowCells(row: SheetRow, sheet: Sheet, mapping: ColumnMapping): RowCells {
+  const invalidFields: ImportField[] = [];
+  function parseField<Value>(
+    field: ImportField,
+    parseCell: (cell: string) => Value | null,
+  ): Value | null {
+    const cell = getCell(row, mapping, field);
+    if (isBlankCell(cell)) return null;
+    const value = parseCell(cell);
+    if (value === null) invalidFields.push(field);
+    return value;
+  }
+
+  const times: WrittenTime[] = [];
+  let timeLabel: DayLabel | null = null;
+  for (const field of TIME_FIELDS) {
+    const value = parseField(field, (cell) => parseTimeCell(cell) ?? parseDayLabel(cell));
+    const isInAfternoonColumn =
+      mapping.pmIn !== undefined && (field === "pmIn" || field === "pmOut");
+    if (typeof value === "string") timeLabel ??= value;
+    else if (value) times.push({ ...value, field, isInAfternoonColumn });
+  }
+
+  const breakLabel = sheet.columns.find(({ index }) => index === mapping.breakMinutes)?.label ?? "";
+  const extraCells = sheet.headerLength > 0 ? row.cells.slice(sheet.headerLength) : [];
+  return {
+    times,
+    timeLabel,
+    typeLabel: parseDayLabel(getCell(row, mapping, "type")),
+    mode: parseField("mode", parseModeCell),
+    endsNextDay: parseField("endsNextDay", parseBooleanCell),
+    breakMinutes: parseField("breakMinutes", (cell) => parseBreakCell(cell, breakLabel)) ?? 0,
+    isOvertimeApproved: parseField("isOvertimeApproved", parseBooleanCell) ?? false,
+    sheetMinutes: parseDurationCell(getCell(row, mapping, "hours")),
+    remark: readRemark(row, sheet, mapping),
+    invalidField: invalidFields[0] ?? null,
+    hasExtraCells: !extraCells.every(isBlankCell) && !isRemarkLast(sheet, mapping),
+  };
+}
