@@ -1,0 +1,130 @@
+import fc from "fast-check";
+
+import { creditRulesArbitrary, entriesArbitrary } from "@/test/arbitraries";
+import {
+  buildLogbook,
+  buildNote,
+  buildStraightShift,
+  buildWorkEntry,
+  NIGHT_SHIFT,
+} from "@/test/builders";
+import { buildTestReport, buildWorkdayEntries, COMPLETE_PROFILE } from "@/test/reportFixtures";
+
+import { renderText } from "./renderText";
+import { formatDuration } from "../../formatFigures";
+import { calculateTotals } from "../../totals";
+import { REPORT_STYLES } from "../../types";
+
+describe("the totals", () => {
+  it("add up exactly: twenty days of 7h 45m are 155h", () => {
+    const text = renderText("table", { entries: buildWorkdayEntries(20, { pmOut: "16:45" }) });
+
+    expect(text).toContain("January 2027 total 116h 15m");
+    expect(text).toContain("February 2027 total 38h 45m Total for this period 155h");
+  });
+
+  it("count prior hours and earlier entries before the range, and later entries nowhere", () => {
+    const text = renderText(
+      "table",
+      { profile: { priorHours: 10.5 }, entries: buildWorkdayEntries(5) },
+      { range: { from: "2027-01-12", to: "2027-01-13" } },
+    );
+
+    expect(text).toContain(
+      "Before this period 18h 30m This period 16h Total completed 34h 30m Required 486h Remaining 451h 30m",
+    );
+  });
+
+  it("equal calculateTotals for any entries and credit rules", () => {
+    fc.assert(
+      fc.property(entriesArbitrary, creditRulesArbitrary, (entries, settings) => {
+        fc.pre(entries.length > 0);
+        const hours = formatDuration(calculateTotals(entries, settings).creditedMinutes);
+
+        expect(renderText("table", { entries, settings })).toContain(`This period ${hours} Total`);
+      }),
+    );
+  });
+});
+
+describe("a row", () => {
+  it("follows the 24-hour setting", () => {
+    const text = renderText("table", { entries: [buildWorkEntry()] }, { uses24HourClock: true });
+
+    expect(text).toContain("Mon 08:00 12:00 13:00 17:00 8h");
+  });
+
+  it("shows the break of a straight shift", () => {
+    const entries = [buildWorkEntry(buildStraightShift("08:00", "17:00", { breakMinutes: 60 }))];
+
+    expect(renderText("table", { entries })).toContain("8:00 AM 1h break 5:00 PM 8h");
+  });
+
+  it("marks and explains a time out on the next day", () => {
+    const text = renderText("table", { entries: [buildWorkEntry(NIGHT_SHIFT)] });
+
+    expect(text).toMatch(/10:00 PM No break 6:00 AM \+1 8h .* \+1 On the next day/);
+  });
+
+  it("shows the worked hours and the rules when the rules reduce the credit", () => {
+    const text = renderText("table", {
+      settings: { countsScheduledHoursOnly: true, dailyCapMinutes: 480 },
+      entries: [buildWorkEntry({ amIn: "08:20", pmOut: "17:40" })],
+    });
+
+    expect(text).toContain("5:40 PM 8h 20m 7h 40m *");
+    expect(text).toContain(
+      "* Credit is limited to the scheduled hours (8:00 AM–12:00 PM, 1:00 PM–5:00 PM) and to 8h a day.",
+    );
+  });
+
+  it("marks and explains approved overtime that exceeds a rule", () => {
+    const text = renderText("table", {
+      settings: { dailyCapMinutes: 480 },
+      entries: [buildWorkEntry({ pmOut: "19:00", isOvertimeApproved: true })],
+    });
+
+    expect(text).toMatch(/7:00 PM 10h OT .* OT Approved overtime/);
+  });
+
+  it("marks and explains a session with a blank time", () => {
+    const text = renderText("table", { entries: [buildWorkEntry({ pmOut: null })] });
+
+    expect(text).toMatch(/1:00 PM — 4h † .* † A session without/);
+  });
+
+  it("has its remark in the Detailed style only", () => {
+    const entries = [buildWorkEntry({ remark: "Filed invoices" })];
+
+    expect(renderText("detailed", { entries })).toContain("8h Filed invoices");
+    expect(renderText("table", { entries })).not.toContain("Filed invoices");
+  });
+});
+
+it.each([true, false])(
+  "prints the certification only with signature lines (%s)",
+  (hasSignatureLines) => {
+    const text = renderText("table", {
+      settings: { hasSignatureLines },
+      entries: [buildWorkEntry()],
+    });
+
+    expect(text.includes("We certify")).toBe(hasSignatureLines);
+  },
+);
+
+it.each(REPORT_STYLES)("escapes all user text in the %s style", (reportStyle) => {
+  const markup = "<script>";
+  const logbook = buildLogbook({
+    settings: { reportStyle },
+    profile: Object.fromEntries(Object.keys(COMPLETE_PROFILE).map((field) => [field, markup])),
+    entries: [buildWorkEntry({ remark: markup })],
+    notes: [buildNote({ body: markup })],
+  });
+
+  expect(buildTestReport(logbook)).not.toContain(markup);
+});
+
+it("rejects a range without entries", () => {
+  expect(() => renderText("table", { entries: [] })).toThrow("contains no entry");
+});

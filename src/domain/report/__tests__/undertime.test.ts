@@ -1,0 +1,43 @@
+import fc from "fast-check";
+
+import { entryArbitrary } from "@/test/arbitraries";
+import { buildStraightShift, buildWorkEntry, NIGHT_SHIFT } from "@/test/builders";
+
+import { calculateUndertimeMinutes } from "../undertime";
+
+const DAY_SHIFT = buildStraightShift("08:00", "17:00", { breakMinutes: 60 });
+
+it.each([
+  ["does not offset a late arrival with a late departure", { amIn: "08:20", pmOut: "17:40" }, 20],
+  [
+    "adds both ends of both sessions",
+    { amIn: "08:01", amOut: "11:58", pmIn: "13:04", pmOut: "16:52" },
+    15,
+  ],
+  ["counts a missed session in full", { amIn: null, amOut: null }, 240],
+  ["does not treat a blank time out as an early departure", { pmIn: "13:10", pmOut: null }, 10],
+  ["is 0 for a straight shift that covers a split schedule", DAY_SHIFT, 0],
+  ["is 0 for a lunch inside a straight schedule", { scheduledShift: DAY_SHIFT }, 0],
+  [
+    "counts an arrival after midnight from the start of the night shift",
+    { ...buildStraightShift("00:10", "06:00"), scheduledShift: NIGHT_SHIFT },
+    130,
+  ],
+  [
+    "is at most the scheduled minutes",
+    { ...buildStraightShift("18:00", "22:00"), scheduledShift: DAY_SHIFT },
+    480,
+  ],
+])("%s", (_, fields, expectedMinutes) => {
+  expect(calculateUndertimeMinutes(buildWorkEntry(fields))).toBe(expectedMinutes);
+});
+
+it("is 0 for any shift worked exactly as scheduled", () => {
+  fc.assert(
+    fc.property(entryArbitrary, ({ scheduledShift }) => {
+      expect(calculateUndertimeMinutes(buildWorkEntry({ ...scheduledShift, scheduledShift }))).toBe(
+        0,
+      );
+    }),
+  );
+});

@@ -1,0 +1,98 @@
+import { getMonth, getMonthRange } from "../dates";
+import { sliceEntries } from "../entryLookup";
+import { formatDuration } from "../formatFigures";
+import type { LocalMonth } from "../types";
+import { estimateFootnotesHeight, listFootnotes, type Footnote } from "./footnotes";
+import { createForm48Rows, FORM_48_ROW_COUNT, splitDuration } from "./form48Rows";
+import { groupItems } from "./groupItems";
+import { getOfficialHours } from "./officialHours";
+import { getContentArea } from "./paper";
+import { MARKERS, type ReportDay } from "./reportDay";
+import { sumCreditedMinutes, type ReportModel } from "./reportModel";
+import type { Signer } from "./reportParts";
+import { intersectRanges } from "./reportRange";
+import { formatPeriod, formatReportDate } from "./reportText";
+import type { DocumentView } from "./templates/document";
+import { FORM_48_SIZES } from "./templates/form48";
+import { estimateTextHeight, TEXT_STYLES, wrapText } from "./textLayout";
+
+const MAX_NAME_LINE_COUNT = 2;
+// WebKit rounds the height of a table row to whole CSS pixels.
+const POINTS_PER_PIXEL = 0.75;
+
+/** The texts whose height varies, and the row height that they leave for the table. */
+interface FormLayout {
+  footnotes: Footnote[];
+  trainee: Signer;
+  inCharge: Signer;
+  affiliation: string;
+  hasLongNames: boolean;
+  rowHeight: number;
+}
+
+function listBreakFootnotes(days: readonly ReportDay[]): Footnote[] {
+  const breaks = days.map(({ entry }) => entry.breakMinutes).filter((minutes) => minutes > 0);
+  const [firstBreak] = breaks;
+  if (firstBreak === undefined) return [];
+  const total = formatDuration(breaks.reduce((sum, minutes) => sum + minutes));
+  const text = breaks.every((minutes) => minutes === firstBreak)
+    ? `A break of ${formatDuration(firstBreak)} is deducted.`
+    : `A break is deducted: ${total} over these ${breaks.length} days.`;
+  return [{ marker: MARKERS.deductedBreak, text }];
+}
+
+function layOutForm(footnotes: Footnote[], { profile, paper }: ReportModel): FormLayout {
+  const area = getContentArea(paper);
+  const width = (area.width - FORM_48_SIZES.copyGap) / 2;
+  const names = [profile.name, profile.supervisorName];
+  const hasLongNames = names.some(
+    (name) => wrapText(name, width, TEXT_STYLES.name).length > MAX_NAME_LINE_COUNT,
+  );
+  const nameStyle = hasLongNames ? TEXT_STYLES.small : TEXT_STYLES.name;
+  const caption = ["In-Charge", profile.supervisorPosition].filter(Boolean).join(" · ");
+  const affiliation = [profile.school, profile.course, profile.company].filter(Boolean).join(" · ");
+
+  const textHeight = [
+    ...names.map((name) => estimateTextHeight(name, width, nameStyle)),
+    ...[caption, affiliation].map((text) => estimateTextHeight(text, width, TEXT_STYLES.small)),
+    estimateFootnotesHeight(footnotes, width, TEXT_STYLES.small),
+  ].reduce((total, height) => total + height);
+  const freeHeight = area.height - FORM_48_SIZES.fixedParts - textHeight;
+  const rowPixels = Math.floor(freeHeight / FORM_48_ROW_COUNT / POINTS_PER_PIXEL);
+
+  return {
+    footnotes,
+    trainee: { name: "", caption: "Signature of trainee" },
+    inCharge: { name: profile.supervisorName, caption },
+    affiliation,
+    hasLongNames,
+    rowHeight: Math.min(FORM_48_SIZES.maxRow, rowPixels * POINTS_PER_PIXEL),
+  };
+}
+
+function createForm(month: LocalMonth, days: ReportDay[], model: ReportModel): object {
+  const monthRange = getMonthRange(month);
+  const omitsEntries = days.length < sliceEntries(model.allEntries, monthRange).length;
+  const period = omitsEntries ? intersectRanges(monthRange, model.range) : monthRange;
+  const rows = createForm48Rows({ month, period, days }, model);
+  return {
+    ...layOutForm([...listFootnotes(days, model), ...listBreakFootnotes(days)], model),
+    ...getOfficialHours(days, model),
+    monthName: omitsEntries ? formatPeriod(period) : formatReportDate(period.from, "month"),
+    rows: rows.map((row) => ({
+      ...row,
+      undertime: row.undertimeMinutes > 0 && splitDuration(row.undertimeMinutes),
+    })),
+    totalUndertime: splitDuration(rows.reduce((total, row) => total + row.undertimeMinutes, 0)),
+    creditedHours: formatDuration(sumCreditedMinutes(days, model)),
+  };
+}
+
+/** One page for each month that has an entry in the range. */
+export function createForm48View(model: ReportModel): DocumentView {
+  const daysByMonth = groupItems(model.days, ({ entry }) => getMonth(entry.date));
+  return {
+    title: "Daily Time Record",
+    pages: [...daysByMonth].map(([month, days]) => ({ form: createForm(month, days, model) })),
+  };
+}

@@ -1,0 +1,68 @@
+import { INK } from "./document";
+
+/** In points. All but `cellPadding` are row heights. */
+export const TABLE_SIZES = {
+  columnHeaders: 27,
+  sectionHeading: 21,
+  total: 16.5,
+  grandTotal: 22.5,
+  cellPadding: 6,
+} as const;
+
+export const TABLE_CSS = `
+th, td { padding: 0 ${TABLE_SIZES.cellPadding}pt; text-align: left; white-space: nowrap; }
+thead th { font-size: 7.5pt; line-height: 9pt; }
+thead tr:first-child th { border-top: 0.75pt solid ${INK.text}; }
+thead tr:last-child th, thead th[rowspan] { border-bottom: 0.75pt solid ${INK.text}; }
+thead tr { height: ${TABLE_SIZES.columnHeaders / 2}pt; }
+thead tr:only-child { height: 19.5pt; }
+.section-heading th {
+  height: ${TABLE_SIZES.sectionHeading}pt; padding-bottom: 3pt; vertical-align: bottom;
+  border-bottom: 0.75pt solid ${INK.rule}; color: ${INK.accent};
+}
+.section-heading span { margin-left: 4pt; font-size: 8.5pt; }
+.row td { vertical-align: top; border-bottom: 0.75pt solid ${INK.rule}; }
+.hours { padding: 0 12pt 0 0; text-align: right; font-weight: 700; }
+.text p { white-space: pre-wrap; tab-size: 4; }
+.total > * { height: ${TABLE_SIZES.total}pt; background: ${INK.tint}; }
+.grand-total > * {
+  height: ${TABLE_SIZES.grandTotal}pt;
+  border-top: 0.75pt solid ${INK.text}; border-bottom: 2.25pt double ${INK.text};
+}
+.hours .sum { float: right; }
+`;
+
+/** A style supplies the partials `columns` (`<colgroup>` and `<thead>`) and `row`. */
+export const TABLE_PAGE_TEMPLATE = `
+<div>
+{{#opening}}{{#header}}{{> header}}{{/header}}{{#summary}}{{> summary}}{{/summary}}{{/opening}}
+{{^opening}}{{> runningHeader}}{{/opening}}
+{{#slices.length}}
+<table>
+  {{> columns}}
+  <tbody>
+  {{#slices}}
+    <tr class="section-heading"><th class="name" colspan="{{columnCount}}">
+      {{section.heading}}
+      <span class="muted">{{section.subheading}}{{^startsSection}} (continued){{/startsSection}}</span>
+    </th></tr>
+    {{#rows}}{{> row}}{{/rows}}
+    {{#endsSection}}{{#section.totals}}
+    <tr class="total">
+      <th colspan="{{totalLabelSpan}}">{{label}}</th>
+      <td class="hours"><span class="sum">{{hours}}</span></td>{{#hasRemarks}}<td></td>{{/hasRemarks}}
+    </tr>
+    {{/section.totals}}{{/endsSection}}
+  {{/slices}}
+  {{#closing}}{{#hasGrandTotal}}
+    <tr class="grand-total">
+      <th colspan="{{totalLabelSpan}}">Total for this period</th>
+      <td class="hours"><span class="sum">{{rangeHours}}</span></td>{{#hasRemarks}}<td></td>{{/hasRemarks}}
+    </tr>
+  {{/hasGrandTotal}}{{/closing}}
+  </tbody>
+</table>
+{{/slices.length}}
+{{#closing}}{{#signatures}}{{> signatures}}{{/signatures}}{{/closing}}
+</div>
+{{> footnotes}}`;

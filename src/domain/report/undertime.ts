@@ -1,0 +1,31 @@
+import { alignSessionsToSchedule, calculateOverlapMinutes } from "../credit";
+import { proposeReviewFix } from "../review";
+import {
+  calculateWorkedMinutes,
+  listSessionIntervals,
+  listUnpairedBlankFields,
+  type Interval,
+} from "../shift";
+import type { WorkEntry } from "../types";
+
+function calculateSessionUndertime(scheduled: Interval, worked: Interval[]): number {
+  const attended = worked.filter((session) => calculateOverlapMinutes([session], [scheduled]) > 0);
+  const arrival = attended[0]?.start;
+  const departure = attended.at(-1)?.end;
+  if (arrival === undefined || departure === undefined) return scheduled.end - scheduled.start;
+  return Math.max(0, arrival - scheduled.start) + Math.max(0, scheduled.end - departure);
+}
+
+/**
+ * Returns late arrival plus early departure over the sessions of `entry.scheduledShift`. A missed
+ * session counts in full. The blank time of an open session is neither late nor early.
+ */
+export function calculateUndertimeMinutes(entry: WorkEntry): number {
+  const completion = listUnpairedBlankFields(entry).length > 0 ? proposeReviewFix(entry) : null;
+  const worked = alignSessionsToSchedule({ ...entry, ...completion?.shift });
+  const minutes = listSessionIntervals(entry.scheduledShift).reduce(
+    (total, scheduled) => total + calculateSessionUndertime(scheduled, worked),
+    0,
+  );
+  return Math.min(minutes, calculateWorkedMinutes(entry.scheduledShift));
+}
