@@ -8,7 +8,7 @@ export default defineConfig({
   globalSetup: "./test/browser/startServer.ts",
   fullyParallel: true,
   forbidOnly: true,
-  workers: "75%",
+  workers: "100%",
   timeout: 120_000,
   expect: { timeout: 20_000 },
   reporter: "dot",

@@ -25,6 +25,9 @@ const SCREEN_ROUTES = [
   "settings/schedule",
   "settings/hours",
   "backup",
+  "report/index",
+  "report/preview",
+  "spreadsheet",
 ];
 const OVERLAY_ROUTES = ["day/[date]/index", "day/[date]/finish", "reset"];
 

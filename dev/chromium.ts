@@ -15,5 +15,6 @@ export function getChromiumLaunchOptions(): LaunchOptions {
   if (!executablePath) {
     throw new Error("Chromium is not on PATH. Install it, or set CHROMIUM_PATH to its executable.");
   }
-  return { executablePath };
+  // Software compositing is faster than an emulated GPU on a machine that has none.
+  return { executablePath, args: ["--disable-gpu"] };
 }

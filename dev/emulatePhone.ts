@@ -1,3 +1,4 @@
+import { router } from "expo-router";
 import { Appearance, BackHandler, Dimensions, type ScaledSize } from "react-native";
 
 import { CAPPED_FONT_SCALE, MAX_FONT_SCALE } from "@/src/shared/theme/tokens";
@@ -12,7 +13,7 @@ function addPageStyles(fontScale: number): void {
     html body { background: #8c8982 !important; }
     #root { max-width: ${MAX_PHONE_WIDTH}px; margin: 0 auto; overflow: clip; }
     [dir="auto"]:not([style*="Ionicons"]) { zoom: ${Math.min(fontScale, MAX_FONT_SCALE)}; }
-    [dir="auto"][data-testid="scale-capped-text"] { zoom: ${Math.min(fontScale, CAPPED_FONT_SCALE)}; }
+    [dir="auto"][data-testid="scale-capped-text"], input[dir]:not([aria-label]) { zoom: ${Math.min(fontScale, CAPPED_FONT_SCALE)}; }
   `;
   document.head.append(style);
 }
@@ -38,8 +39,11 @@ function emulateBackButton(): void {
     return { remove: () => (listeners = listeners.filter((other) => other !== listener)) };
   };
   window.addEventListener("keydown", ({ key, timeStamp }) => {
-    if (key === "Escape")
-      listeners.some((listener) => listener({ type: "hardwareBackPress", timeStamp }));
+    if (key !== "Escape") return;
+    const isHandled = listeners.some((listener) =>
+      listener({ type: "hardwareBackPress", timeStamp }),
+    );
+    if (!isHandled && router.canGoBack()) router.back();
   });
 }
 

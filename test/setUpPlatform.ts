@@ -1,5 +1,7 @@
 import "react-native-gesture-handler/jestSetup";
 
+import { Dimensions } from "react-native";
+
 // These libraries need native code, so the mocks that they publish stand in for them.
 jest.mock("react-native-worklets", () => jest.requireActual("react-native-worklets/src/mock"));
 jest.mock("react-native-reanimated", () => jest.requireActual("react-native-reanimated/mock"));
@@ -26,6 +28,9 @@ for (const level of ["error", "warn"] as const) {
     if (values[0] !== EXPECTED_WARNING) consoleMessages.push(values.join(" "));
   });
 }
+
+const PHONE_SIZE = { width: 390, height: 844, scale: 3, fontScale: 1 };
+Dimensions.set({ window: PHONE_SIZE, screen: PHONE_SIZE });
 
 beforeEach(() => {
   const { useLocales, useCalendars } = jest.requireMock("expo-localization");

@@ -40,6 +40,10 @@ export interface Formatter {
 }
 
 export function createFormatter({ language, uses24HourClock, today }: FormatterOptions): Formatter {
+  // A no-break space keeps AM or PM on the line of its time.
+  const formatUnbrokenTime = (time: ClockTime): string =>
+    formatTime(time, uses24HourClock).replace(" ", "\u00A0");
+
   return {
     uses24HourClock,
     formatDate: (date, style) => formatDateFromToday(date, style, { language, today }),
@@ -51,12 +55,12 @@ export function createFormatter({ language, uses24HourClock, today }: FormatterO
     },
     formatMonth: (month) => formatDate(`${month}-01`, "month", language),
     formatWeekday: (weekday, width) => formatWeekday(weekday, width, language),
-    formatTime: (time) => formatTime(time, uses24HourClock),
+    formatTime: formatUnbrokenTime,
     formatCompactTime: (time) => formatCompactTime(time, uses24HourClock),
     formatShiftSpan: (shift) =>
       listRecordedTimes(shift)
         .filter((_, index, times) => index === 0 || index === times.length - 1)
-        .map((time) => formatTime(time, uses24HourClock))
+        .map(formatUnbrokenTime)
         .join(" – "),
   };
 }

@@ -24,6 +24,8 @@ const DATE_PATTERNS = {
   full: "dddd, MMMM D",
   /** March 2027 */
   month: "MMMM YYYY",
+  /** Mar 2027 */
+  shortMonth: "MMM YYYY",
   /** Wed */
   weekday: "ddd",
 } as const;

@@ -20,7 +20,7 @@ import type {
 const MIN_MINUTES_BETWEEN_TAPS = 2;
 
 type QuickLogData = Pick<Logbook, "entries" | "schedule">;
-type RecordingAction = "timeIn" | "lunchOut" | "lunchIn" | "timeOut";
+export type RecordingAction = "timeIn" | "lunchOut" | "lunchIn" | "timeOut";
 
 export type QuickLogResult =
   | { type: "record"; action: RecordingAction; draft: EntryDraft }

@@ -40,23 +40,36 @@ async function listSeriousViolations(page: Page): Promise<string[]> {
     .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
 }
 
+const TIGHTEST_VARIANTS = GALLERY_VARIANTS.filter(
+  ({ name }) => name === "small" || name === "font-200",
+);
+
 for (const state of GALLERY_STATES) {
-  test.describe(state.name, () => {
-    for (const variant of GALLERY_VARIANTS.filter(
-      ({ name }) => name === "small" || name === "font-200",
-    )) {
-      test(`has no horizontal overflow in the ${variant.name} variant`, async ({ page }) => {
-        await emulateScreen(page, variant.screen);
-        await openGalleryState(page, state, variant.options);
+  for (const variant of TIGHTEST_VARIANTS) {
+    test(`${state.name} passes the overflow and accessibility audit (${variant.name})`, async ({
+      page,
+    }) => {
+      await emulateScreen(page, variant.screen);
+      await openGalleryState(page, state, variant.options);
 
-        expect(await listOverflowingTexts(page)).toEqual([]);
-      });
-    }
-
-    test("has no serious accessibility violation", async ({ page }) => {
-      await openGalleryState(page, state, {});
-
-      expect(await listSeriousViolations(page)).toEqual([]);
+      expect([
+        ...(await listOverflowingTexts(page)),
+        ...(await listSeriousViolations(page)),
+      ]).toEqual([]);
     });
-  });
+  }
 }
+
+test("the audit finds text that overflows", async ({ page }) => {
+  await page.setContent(
+    '<p style="width: 20px; overflow: hidden"><span dir="auto">Overflowing</span></p>',
+  );
+
+  expect(await listOverflowingTexts(page)).toEqual(["Overflowing"]);
+});
+
+test("the audit finds a button without a label", async ({ page }) => {
+  await page.setContent("<button></button>");
+
+  expect(await listSeriousViolations(page)).toContain("button-name: <button></button>");
+});

@@ -2,6 +2,7 @@ import { act, fireEvent, screen, within } from "@testing-library/react-native";
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 
 import { buildDayOffEntry, buildLogbook, buildNote, buildWorkEntry } from "../builders";
+import { readSharedFile } from "../createTestServices";
 import { renderApp } from "../renderApp";
 import { tapQuickLog } from "../tapQuickLog";
 import { enterText, expectRing, getControl, pressControl, queryControl } from "../userActions";
@@ -58,7 +59,7 @@ it.each([
     buildWorkEntry({ date: "2027-01-08", amIn: "09:00", pmOut: "19:00" }),
     buildWorkEntry({ pmOut: "19:00" }),
   ];
-  await renderApp({ logbook: buildLogbook({ entries, settings }) });
+  const services = await renderApp({ logbook: buildLogbook({ entries, settings }) });
   expectRing(hours);
 
   await pressControl("Calendar", "tab");
@@ -72,6 +73,11 @@ it.each([
   await pressControl("More", "tab");
   await pressControl("Logs");
   expect(screen.getByRole("heading", { name: `January 2027, ${hours}h` })).toBeVisible();
+
+  await pressControl("Back");
+  await pressControl("Report");
+  await pressControl("Share");
+  expect(await readSharedFile(services)).toContain(`>${hours}h<`);
 });
 
 describe("Notes", () => {

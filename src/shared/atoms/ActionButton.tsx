@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
-import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from "react-native";
+import { ActivityIndicator, StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 
+import { useScreenFit } from "../hooks/useScreenFit";
 import type { ColorName } from "../theme/colors";
 import { CONTROL_HEIGHT, DISABLED_OPACITY, RADIUS, SPACE } from "../theme/tokens";
 import { usePalette } from "../theme/usePalette";
@@ -48,6 +49,7 @@ export function ActionButton({
   onPress,
 }: ActionButtonProps): ReactNode {
   const palette = usePalette();
+  const { isNarrow } = useScreenFit();
   const { content, fill, border } = KIND_COLORS[kind];
   return (
     <Touchable
@@ -65,12 +67,20 @@ export function ActionButton({
     >
       {isBusy && <ActivityIndicator color={palette[content]} aria-hidden />}
       {icon && !isBusy && <Icon name={icon} color={content} />}
-      <AppText weight="semibold" color={content} align="center" style={styles.label}>
-        {label}
+      <View style={[styles.texts, !isNarrow && styles.inlineTexts]}>
+        <AppText weight="semibold" color={content} align="center" style={styles.texts}>
+          {label}
+        </AppText>
         {detail && (
-          <AppText color={kind === "primary" ? content : "foregroundMuted"}> · {detail}</AppText>
+          <AppText
+            variant={isNarrow ? "caption" : "body"}
+            color={kind === "primary" ? content : "foregroundMuted"}
+            align="center"
+          >
+            {isNarrow ? detail : ` · ${detail}`}
+          </AppText>
         )}
-      </AppText>
+      </View>
     </Touchable>
   );
 }
@@ -88,5 +98,6 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.control,
   },
   disabled: { opacity: DISABLED_OPACITY },
-  label: { flexShrink: 1 },
+  texts: { flexShrink: 1 },
+  inlineTexts: { flexDirection: "row", flexWrap: "wrap", justifyContent: "center" },
 });

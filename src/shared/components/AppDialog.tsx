@@ -12,6 +12,8 @@ interface AppDialogProps {
   title: string;
   /** Keeps a dialog with text fields clear of the keyboard. */
   isAtTop?: boolean;
+  /** Gives up the side margins on the smallest phones. */
+  isWide?: boolean;
   /** The buttons, which stay visible while the content scrolls. */
   actions: ReactNode;
   onDismiss: () => void;
@@ -22,6 +24,7 @@ interface AppDialogProps {
 export function AppDialog({
   title,
   isAtTop = false,
+  isWide = false,
   actions,
   onDismiss,
   children,
@@ -36,7 +39,7 @@ export function AppDialog({
         visible={isVisible}
         overlayAccessibilityLabel={t("common.dismiss")}
         onDismiss={onDismiss}
-        style={[styles.frame, isAtTop && styles.frameAtTop]}
+        style={[styles.frame, isAtTop && styles.frameAtTop, isWide && styles.wideFrame]}
         contentContainerStyle={styles.surface}
       >
         <View role="dialog" aria-label={title} style={styles.dialog}>
@@ -45,7 +48,7 @@ export function AppDialog({
             alwaysBounceVertical={false}
             contentContainerStyle={styles.content}
           >
-            <AppText role="heading" variant="title" isScaleCapped>
+            <AppText role="heading" variant="title">
               {title}
             </AppText>
             {children}
@@ -58,7 +61,8 @@ export function AppDialog({
 }
 
 const useStyles = createStylesHook((palette) => ({
-  frame: { alignItems: "center", padding: SPACE.xs },
+  frame: { alignItems: "center", padding: SPACE.lg },
+  wideFrame: { padding: SPACE.xs },
   frameAtTop: { justifyContent: "flex-start" },
   surface: {
     width: "100%",

@@ -30,7 +30,7 @@ export function EmptyView({
   return (
     <View style={styles.container}>
       <Illustration subject={subject} icon={icon} tone={tone} />
-      <AppText role="heading" variant="title" align="center" isScaleCapped>
+      <AppText role="heading" variant="title" align="center">
         {title}
       </AppText>
       <AppText color="foregroundMuted" align="center">

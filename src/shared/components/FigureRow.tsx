@@ -43,5 +43,5 @@ export function FigureRow({
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row" },
-  figure: { flex: 1, justifyContent: "center", paddingHorizontal: SPACE.xxs },
+  figure: { flex: 1, paddingHorizontal: SPACE.xxs },
 });

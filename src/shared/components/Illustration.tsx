@@ -3,9 +3,13 @@ import { StyleSheet, View } from "react-native";
 import Svg, { Circle, G, Path, Rect } from "react-native-svg";
 
 import { Icon, type IconGlyph } from "../atoms/Icon";
+import { useScreenFit } from "../hooks/useScreenFit";
 import { TONES, type Tone } from "../theme/colors";
 import { RADIUS, SPACE } from "../theme/tokens";
 import { usePalette } from "../theme/usePalette";
+
+const SIZE = { width: 176, height: 160 };
+const SHORT_SCREEN_SIZE = { width: 121, height: 110 };
 
 /** What is drawn on the sheet of paper: strokes in the tone's colour, and faint strokes. */
 const SUBJECT_PATHS = {
@@ -31,10 +35,11 @@ interface IllustrationProps {
 
 export function Illustration({ subject, icon, tone }: IllustrationProps): ReactNode {
   const palette = usePalette();
+  const { isShort } = useScreenFit();
   const accentColor = palette[TONES[tone].content];
   return (
     <View aria-hidden style={styles.frame}>
-      <Svg width={176} height={160}>
+      <Svg {...(isShort ? SHORT_SCREEN_SIZE : SIZE)} viewBox={`0 0 ${SIZE.width} ${SIZE.height}`}>
         <Circle cx={88} cy={80} r={76} fill={palette[TONES[tone].container]} />
         <G fill={palette.surface} stroke={palette.outlineControl} strokeWidth={1.5}>
           <Rect x={46} y={30} width={84} height={100} rx={14} transform="rotate(-10 88 110)" />
@@ -46,7 +51,7 @@ export function Illustration({ subject, icon, tone }: IllustrationProps): ReactN
         </G>
       </Svg>
       <View style={[styles.badge, { backgroundColor: accentColor }]}>
-        <Icon name={icon} size="lg" color="onForeground" />
+        <Icon name={icon} size={isShort ? "sm" : "lg"} color="onForeground" />
       </View>
     </View>
   );
@@ -54,5 +59,11 @@ export function Illustration({ subject, icon, tone }: IllustrationProps): ReactN
 
 const styles = StyleSheet.create({
   frame: { marginBottom: SPACE.md },
-  badge: { position: "absolute", top: 102, left: 108, padding: 10, borderRadius: RADIUS.pill },
+  badge: {
+    position: "absolute",
+    right: "13%",
+    bottom: "8%",
+    padding: 10,
+    borderRadius: RADIUS.pill,
+  },
 });

@@ -5,12 +5,13 @@ import { Snackbar } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useAnnouncement } from "../hooks/useAnnouncement";
+import { useIsLargeText } from "../hooks/useIsLargeText";
 import { MAX_FONT_SCALE, MIN_TOUCH_TARGET, RADIUS, SPACE } from "../theme/tokens";
 
 const MESSAGE_DURATION_MS = 4000;
 const UNDO_DURATION_MS = 7000;
 // Clears the tab bar and the Quick Log button above it, so that Undo never covers a control.
-const BOTTOM_OFFSET = 128;
+const BOTTOM_OFFSETS = { regularText: 128, largeText: 168 };
 
 export type MessageEdge = "top" | "bottom";
 
@@ -33,6 +34,7 @@ export function MessageSnackbar({
 }: MessageSnackbarProps): ReactNode {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const bottom = BOTTOM_OFFSETS[useIsLargeText() ? "largeText" : "regularText"];
   useAnnouncement(text);
   return (
     <Snackbar
@@ -49,7 +51,7 @@ export function MessageSnackbar({
       }
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       onDismiss={onDismiss}
-      wrapperStyle={edge === "top" ? { top: insets.top } : { bottom: BOTTOM_OFFSET }}
+      wrapperStyle={edge === "top" ? { top: insets.top } : { bottom }}
       style={styles.snackbar}
     >
       {text}

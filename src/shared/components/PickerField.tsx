@@ -80,7 +80,7 @@ const styles = StyleSheet.create({
     alignSelf: "stretch",
     paddingLeft: SPACE.md,
   },
-  valueWithIcon: { paddingRight: SPACE.md },
+  valueWithIcon: { gap: SPACE.xxs, paddingRight: SPACE.md },
   text: { flex: 1 },
   clear: { alignSelf: "stretch", justifyContent: "center", paddingHorizontal: SPACE.sm },
 });

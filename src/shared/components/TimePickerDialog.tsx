@@ -54,6 +54,7 @@ export function TimePickerDialog({
   return (
     <AppDialog
       title={title}
+      isWide
       isAtTop={isTyping}
       onDismiss={onClose}
       actions={

@@ -45,7 +45,7 @@ export function TypedTimeFields({
 
   return (
     <>
-      <Columns>
+      <Columns canStack={false}>
         <TextField
           {...TWO_DIGIT_INPUT}
           autoFocus

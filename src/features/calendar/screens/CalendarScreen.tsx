@@ -3,7 +3,7 @@ import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
-import { addMonths, getMonth } from "@/src/domain/dates";
+import { addMonths, getMonth, getMonthRange } from "@/src/domain/dates";
 import { findEntry } from "@/src/domain/entryLookup";
 import type { LocalMonth } from "@/src/domain/types";
 import { IconButton } from "@/src/shared/atoms/IconButton";
@@ -16,6 +16,7 @@ import { ReviewBanner } from "@/src/shared/components/ReviewBanner";
 import { Screen } from "@/src/shared/components/Screen";
 import { ScrollContent } from "@/src/shared/components/ScrollContent";
 import { TabTitleBar } from "@/src/shared/components/TabTitleBar";
+import { useScreenFit } from "@/src/shared/hooks/useScreenFit";
 import { openDay } from "@/src/shared/navigation";
 import { useToday } from "@/src/shared/providers/ClockProvider";
 import { useFormatter } from "@/src/shared/providers/LocaleProvider";
@@ -29,7 +30,8 @@ import { useGetDayAppearance } from "../hooks/useGetDayAppearance";
 export function CalendarScreen(): ReactNode {
   const { t } = useTranslation();
   const { entries } = useLogbook();
-  const { formatMonth } = useFormatter();
+  const { formatDate } = useFormatter();
+  const { isNarrow } = useScreenFit();
   const getDayAppearance = useGetDayAppearance();
   const currentMonth = getMonth(useToday());
   // Null follows the clock, so that the calendar turns its page at the end of a month.
@@ -43,7 +45,7 @@ export function CalendarScreen(): ReactNode {
 
   return (
     <Screen>
-      <TabTitleBar title={formatMonth(month)}>
+      <TabTitleBar title={formatDate(getMonthRange(month).from, isNarrow ? "shortMonth" : "month")}>
         {month !== currentMonth && (
           <IconButton
             icon="today-outline"

@@ -5,6 +5,7 @@ import { formatAverageHours } from "@/src/domain/formatFigures";
 import type { Progress } from "@/src/domain/totals";
 import { AppText } from "@/src/shared/atoms/AppText";
 import { FigureRow } from "@/src/shared/components/FigureRow";
+import { useScreenFit } from "@/src/shared/hooks/useScreenFit";
 import { useFormatter } from "@/src/shared/providers/LocaleProvider";
 import { useLogbook } from "@/src/shared/store/useLogbook";
 import { getGreetingName } from "@/src/shared/traineeName";
@@ -17,11 +18,12 @@ export function CelebrationSummary({ progress }: CelebrationSummaryProps): React
   const { t } = useTranslation();
   const { entries, profile } = useLogbook();
   const { formatDate } = useFormatter();
+  const { isNarrow } = useScreenFit();
   const { averageMinutes, completedDayCount } = progress;
   const firstEntry = entries.find(({ minutes }) => minutes > 0);
   return (
     <>
-      <AppText role="heading" variant="display" align="center">
+      <AppText role="heading" variant={isNarrow ? "headline" : "display"} align="center">
         {t("celebration.headline", {
           count: profile.requiredHours,
           name: getGreetingName(profile.name),

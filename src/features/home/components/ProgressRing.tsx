@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import Animated, { useAnimatedProps } from "react-native-reanimated";
 import Svg, { Circle } from "react-native-svg";
 
@@ -8,11 +8,12 @@ import { formatProgress } from "@/src/domain/formatFigures";
 import type { Progress } from "@/src/domain/totals";
 import { AppText } from "@/src/shared/atoms/AppText";
 import { useAnimatedNumber } from "@/src/shared/hooks/useAnimatedNumber";
-import { useIsLargeText } from "@/src/shared/hooks/useIsLargeText";
+import { useScreenFit } from "@/src/shared/hooks/useScreenFit";
 import { CAPPED_FONT_SCALE } from "@/src/shared/theme/tokens";
 import { usePalette } from "@/src/shared/theme/usePalette";
 
 const SIZE = 168;
+const SHORT_SCREEN_SIZE = 128;
 const STROKE_WIDTH = 14;
 const CIRCLE = {
   cx: SIZE / 2,
@@ -33,7 +34,9 @@ interface ProgressRingProps {
 export function ProgressRing({ progress }: ProgressRingProps): ReactNode {
   const { t } = useTranslation();
   const palette = usePalette();
-  const size = useIsLargeText() ? SIZE * CAPPED_FONT_SCALE : SIZE;
+  const { isShort } = useScreenFit();
+  const { fontScale } = useWindowDimensions();
+  const size = (isShort ? SHORT_SCREEN_SIZE : SIZE) * Math.min(fontScale, CAPPED_FONT_SCALE);
   const { logged, required, percent } = formatProgress(progress);
   const fraction = useAnimatedNumber(
     Math.min(1, progress.loggedMinutes / progress.requiredMinutes),
@@ -63,7 +66,10 @@ export function ProgressRing({ progress }: ProgressRingProps): ReactNode {
           />
         </Svg>
       </View>
-      <AppText variant={logged.length > MAX_DISPLAY_LENGTH ? "headline" : "display"} isTabular>
+      <AppText
+        variant={isShort || logged.length > MAX_DISPLAY_LENGTH ? "headline" : "display"}
+        isTabular
+      >
         {logged}
       </AppText>
       <AppText color="foregroundMuted" isScaleCapped>

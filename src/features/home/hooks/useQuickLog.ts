@@ -6,7 +6,7 @@ import { proposeCompleteDay } from "@/src/domain/dayProposal";
 import { createScheduledDraft } from "@/src/domain/entry";
 import { findEntry } from "@/src/domain/entryLookup";
 import { formatDuration } from "@/src/domain/formatFigures";
-import { resolveQuickLogTap } from "@/src/domain/quickLog";
+import { resolveQuickLogTap, type RecordingAction } from "@/src/domain/quickLog";
 import { calculateWorkedMinutes } from "@/src/domain/shift";
 import type { EntryDraft } from "@/src/domain/types";
 import { openDay } from "@/src/shared/navigation";
@@ -29,17 +29,19 @@ export function useQuickLog(): QuickLog {
   const getLogbook = useGetLogbook();
   const readNow = useReadNow();
 
-  function saveTap(draft: EntryDraft, confirmation: string): void {
+  function saveTap(draft: EntryDraft, action: RecordingAction, time: string): void {
     const undo = saveEntries([draft]);
     const entry = findEntry(getLogbook().entries, draft.date);
+    if (entry?.type === "work" && proposeCompleteDay(entry)) {
+      showSuccess(t("home.recorded.undecided", { time }), undo);
+      return router.navigate(`/day/${draft.date}/finish`);
+    }
     const { breakMinutes } = draft.shift;
     const breakText =
       breakMinutes > 0
         ? ` · ${t("home.breakTaken", { duration: formatDuration(breakMinutes) })}`
         : "";
-    showSuccess(confirmation + breakText, undo);
-    if (entry?.type === "work" && proposeCompleteDay(entry))
-      router.navigate(`/day/${draft.date}/finish`);
+    showSuccess(t(`home.recorded.${action}`, { time }) + breakText, undo);
   }
 
   function recordTap(): void {
@@ -47,12 +49,7 @@ export function useQuickLog(): QuickLog {
     const result = resolveQuickLogTap(getLogbook(), now);
     switch (result.type) {
       case "record":
-        return trySave(() =>
-          saveTap(
-            result.draft,
-            t(`home.recorded.${result.action}`, { time: formatTime(now.time) }),
-          ),
-        );
+        return trySave(() => saveTap(result.draft, result.action, formatTime(now.time)));
       case "tooSoon":
         return showMessage(t("home.alreadyLogged", { time: formatTime(result.lastTime) }));
       case "dayOff":

@@ -38,7 +38,9 @@ export function NoteEditor({ note, summaryDate }: NoteEditorProps): ReactNode {
     defaultValues: note ?? { date: summaryDate ?? today, category: "task", body: "" },
   });
   const [category, date] = useWatch({ control: form.control, name: ["category", "date"] });
-  const returnToSummary = summaryDate ? () => router.replace(`/day/${summaryDate}`) : undefined;
+  const returnToSummary = summaryDate
+    ? () => router.replace(`/day/${summaryDate}?after=note`)
+    : undefined;
 
   function saveDraft(draft: NoteDraft): void {
     saveNote(draft, note);

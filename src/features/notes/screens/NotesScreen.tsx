@@ -26,6 +26,7 @@ export function NotesScreen(): ReactNode {
   const [query, setQuery] = useState("");
   const [categories, setCategories] = useState<NoteCategory[]>([]);
   const deferredQuery = useDeferredValue(query);
+  const shownNotes = filterNotes(notes, { categories, query: deferredQuery });
   const addAction = { label: t("notes.add"), onPress: () => router.navigate("/note/new") };
 
   function handleShowAll(): void {
@@ -88,13 +89,12 @@ export function NotesScreen(): ReactNode {
               ))}
             </ScrollView>
           </PinnedContent>
-          <NoteList
-            notes={filterNotes(notes, { categories, query: deferredQuery })}
-            onShowAll={handleShowAll}
-          />
-          <View style={styles.addButton}>
-            <IconButton kind="primary" icon="add" {...addAction} />
-          </View>
+          <NoteList notes={shownNotes} onShowAll={handleShowAll} />
+          {shownNotes.length > 0 && (
+            <View style={styles.addButton}>
+              <IconButton kind="primary" icon="add" {...addAction} />
+            </View>
+          )}
         </>
       )}
     </Screen>

@@ -7,6 +7,7 @@ import { ButtonRow } from "@/src/shared/atoms/ButtonRow";
 import { FilterChip } from "@/src/shared/atoms/FilterChip";
 import { Logo } from "@/src/shared/atoms/Logo";
 import { FormTextField } from "@/src/shared/components/FormTextField";
+import { useScreenFit } from "@/src/shared/hooks/useScreenFit";
 import { SPACE } from "@/src/shared/theme/tokens";
 
 import type { OnboardingForm } from "../helpers/onboardingSchema";
@@ -21,11 +22,12 @@ interface TraineeStepProps {
 
 export function TraineeStep({ form, onSubmit }: TraineeStepProps): ReactNode {
   const { t } = useTranslation();
+  const { isShort } = useScreenFit();
   const requiredHours = useWatch({ control: form.control, name: "requiredHours" });
   return (
     <>
-      <View style={styles.logo}>
-        <Logo size={64} />
+      <View style={!isShort && styles.logo}>
+        <Logo size={isShort ? 40 : 64} />
       </View>
       <StepHeading title={t("onboarding.welcomeTitle")} message={t("onboarding.welcomeMessage")} />
       <FormTextField

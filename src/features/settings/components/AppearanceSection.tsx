@@ -27,7 +27,7 @@ export function AppearanceSection(): ReactNode {
         <MenuRow
           icon="language-outline"
           title={t("settings.languageTitle")}
-          value={t(`settings.language.${settings.language}`)}
+          subtitle={t(`settings.language.${settings.language}`)}
           onPress={() => setIsChoosingLanguage(true)}
         />
       </MenuSection>

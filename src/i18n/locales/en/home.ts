@@ -31,6 +31,7 @@ export const home = {
     viewDay: "View day",
   },
   recorded: {
+    undecided: "Logged {{time}}",
     timeIn: "Timed in at {{time}}",
     lunchOut: "Out for lunch at {{time}}",
     lunchIn: "Back from lunch at {{time}}",

@@ -33,6 +33,7 @@ export const home: typeof english = {
     viewDay: "Tingnan",
   },
   recorded: {
+    undecided: "Na-log ang {{time}}",
     timeIn: "Nag-time in nang {{time}}",
     lunchOut: "Nag-lunch out nang {{time}}",
     lunchIn: "Nag-lunch in nang {{time}}",

@@ -15,7 +15,7 @@ export const stats: typeof english = {
   total: "Kabuuan",
   percent: "{{percent}}% ng {{required}} h",
   percentWithPrior: "{{percent}}% ng {{required}} h, kasama ang naunang {{priorHours}} h",
-  average: "Average kada araw",
+  average: "Daily average",
   overDays_one: "sa {{count}} araw",
   overDays_other: "sa {{count}} araw",
   bestDay: "Pinakamahabang araw",
