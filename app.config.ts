@@ -57,6 +57,8 @@ const config: ExpoConfig = {
   },
   plugins: [
     ["expo-router", { sitemap: false }],
+    ["expo-font", { fonts: ["./assets/fonts"] }],
+    "@react-native-vector-icons/ionicons",
     ["expo-dev-client", { addGeneratedScheme: IS_DEVELOPMENT }],
     ["expo-localization", { supportedLocales: ["en", "fil"], supportsRTL: false }],
     [

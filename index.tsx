@@ -5,7 +5,7 @@ import { AppRoot } from "./src/AppRoot";
 import { createNativeServices } from "./src/services/native/createNativeServices";
 import { registerPressHandlers } from "./src/services/native/notificationPresses";
 
-// AppShell hides the splash screen once fonts and data are ready.
+// AppShell hides the splash screen once the data is ready.
 void preventAutoHideAsync();
 
 // Created outside React: Android can run this file for a notification without mounting the root

@@ -7,9 +7,12 @@ import { AppRoot } from "@/src/AppRoot";
 import { createDevServices } from "./createDevServices";
 import { parseDevOptions } from "./devOptions";
 import { emulatePhone } from "./emulatePhone";
+import { loadFonts } from "./loadFonts";
 
 const options = parseDevOptions(window.location.search);
 const services = createDevServices(options, initSqlJs({ locateFile: () => sqlWasmUrl }));
 
 emulatePhone(options);
-registerRootComponent(() => <AppRoot createServices={() => services} />);
+void loadFonts().then(() =>
+  registerRootComponent(() => <AppRoot createServices={() => services} />),
+);

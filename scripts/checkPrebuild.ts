@@ -9,6 +9,7 @@ import { runExpo } from "./runExpo";
 const INPUT_PATHS = ["app.config.ts", "package.json", "assets", "plugins"];
 
 const EXPECTED_FILES = [
+  "android/app/src/main/assets/fonts/Figtree-Regular.ttf",
   "android/app/src/main/res/drawable-night-xxxhdpi/splashscreen_logo.png",
   "android/app/src/main/res/drawable-xxxhdpi/notification_icon.png",
   "android/app/src/main/res/mipmap-xxxhdpi/ic_launcher_monochrome.webp",

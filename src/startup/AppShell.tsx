@@ -9,7 +9,6 @@ import { ServicesContext } from "@/src/shared/providers/useServices";
 import type { LogbookStore } from "@/src/shared/store/createLogbookStore";
 import { LogbookStoreContext } from "@/src/shared/store/useLogbook";
 
-import { useAppFonts } from "./useAppFonts";
 import { useLogbookStartup } from "./useLogbookStartup";
 
 interface LogbookProvidersProps {
@@ -35,11 +34,10 @@ interface AppShellProps {
   children: ReactNode;
 }
 
-/** Keeps the splash screen up until fonts and data are ready, then provides both to `children`. */
+/** Keeps the splash screen up until the data is ready, then provides it to `children`. */
 export function AppShell({ services, children }: AppShellProps): ReactNode {
-  const hasFonts = useAppFonts();
   const { startup, retryStartup } = useLogbookStartup(services);
-  const isLoading = !hasFonts || startup.status === "loading";
+  const isLoading = startup.status === "loading";
 
   useEffect(() => {
     if (!isLoading) hideSplashScreen();

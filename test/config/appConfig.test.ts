@@ -4,6 +4,7 @@ import path from "node:path";
 import { runExpo } from "@/scripts/runExpo";
 import { LANGUAGE_SETTINGS } from "@/src/domain/types";
 import { BRAND_COLORS, PALETTES } from "@/src/shared/theme/colors";
+import { FONTS } from "@/src/shared/theme/tokens";
 
 /** Returns the native files' contents after every config plugin has run. */
 function introspectConfig(variant: "development" | "release") {
@@ -52,6 +53,12 @@ describe("the release variant", () => {
     const [{ url }] = JSON.parse(property?.value ?? "[]");
 
     expect(existsSync(path.join("android/app", url, "app/notifee/core"))).toBe(true);
+  });
+
+  it("embeds a file for each font family", () => {
+    const fileNames = [...Object.values(FONTS), "Ionicons"].map((family) => `${family}.ttf`);
+
+    expect(new Set(release.ios.infoPlist.UIAppFonts)).toEqual(new Set(fileNames));
   });
 
   it("declares each language that Settings offers", () => {
