@@ -5,6 +5,7 @@ import { useDailySnapshot } from "@/src/features/backup/hooks/useDailySnapshot";
 import { useCelebrationTrigger } from "@/src/features/celebration/hooks/useCelebrationTrigger";
 import { useReminderPresses } from "@/src/features/reminder/hooks/useReminderPresses";
 import { useReminderSync } from "@/src/features/reminder/hooks/useReminderSync";
+import { OVERLAY_ROUTES } from "@/src/shared/navigation";
 import { useIsOnboarded } from "@/src/shared/store/useLogbook";
 
 export { CrashScreen as ErrorBoundary } from "@/src/shared/components/CrashScreen";
@@ -29,7 +30,6 @@ const SCREEN_ROUTES = [
   "report/preview",
   "spreadsheet",
 ];
-const OVERLAY_ROUTES = ["day/[date]/index", "day/[date]/finish", "reset"];
 
 // "Contained" keeps the route inside the app's own view on iOS, under snackbars and error dialogs.
 const OVERLAY_OPTIONS = { presentation: "containedTransparentModal", animation: "none" } as const;

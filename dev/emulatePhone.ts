@@ -1,7 +1,7 @@
+import { CAPPED_FONT_SCALE, MAX_FONT_SCALE } from "@/src/shared/theme/tokens";
 import { router } from "expo-router";
 import { Appearance, BackHandler, Dimensions, type ScaledSize } from "react-native";
 
-import { CAPPED_FONT_SCALE, MAX_FONT_SCALE } from "@/src/shared/theme/tokens";
 
 import type { DevOptions } from "./devOptions";
 

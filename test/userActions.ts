@@ -3,6 +3,7 @@ import { AppState } from "react-native";
 
 import { toLabelPattern, type ControlRole } from "@/dev/labelPattern";
 import { toTypedTime } from "@/src/domain/typedTime";
+import { TAB_ROLE } from "@/src/shared/components/TabBar";
 import { DURATION_MS } from "@/src/shared/theme/tokens";
 
 /** Lets promises settle and animations finish, and then whatever those started. */
@@ -13,11 +14,11 @@ export async function flushUpdates(): Promise<void> {
 
 /** A string matches the accessible name up to a comma: "Logs" finds "Logs, 3 saved days". */
 export function getControl(name: string | RegExp, role: ControlRole = "button") {
-  return screen.getByRole(role, { name: toLabelPattern(name) });
+  return screen.getByRole(role === "tab" ? TAB_ROLE : role, { name: toLabelPattern(name) });
 }
 
 export function queryControl(name: string | RegExp, role: ControlRole = "button") {
-  return screen.queryByRole(role, { name: toLabelPattern(name) });
+  return screen.queryByRole(role === "tab" ? TAB_ROLE : role, { name: toLabelPattern(name) });
 }
 
 export async function pressControl(

@@ -2,13 +2,16 @@ import { Tabs } from "expo-router/js-tabs";
 import type { ReactNode } from "react";
 
 import { TabBar } from "@/src/shared/components/TabBar";
+import { TabVisibilityProvider } from "@/src/shared/providers/TabVisibilityProvider";
 
 export default function TabsLayout(): ReactNode {
-  // `freezeOnBlur` suspends a hidden tab, so that it does not render when data or the clock changes.
   return (
     <Tabs
       tabBar={(props) => <TabBar {...props} />}
-      screenOptions={{ headerShown: false, freezeOnBlur: true }}
+      screenOptions={{ headerShown: false }}
+      screenLayout={({ route, children }) => (
+        <TabVisibilityProvider routeName={route.name}>{children}</TabVisibilityProvider>
+      )}
     />
   );
 }

@@ -2,6 +2,9 @@ import { router, type Href } from "expo-router";
 
 import type { LocalDate } from "@/src/domain/types";
 
+/** The transparent routes, which show only a sheet or a dialog. */
+export const OVERLAY_ROUTES = ["day/[date]/index", "day/[date]/finish", "reset"];
+
 /** Goes back, or to Home when a link or a notification opened the screen with no history. */
 export function closeScreen(): void {
   if (router.canGoBack()) router.back();

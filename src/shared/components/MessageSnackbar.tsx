@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
+import { useKeyboardState } from "react-native-keyboard-controller";
 import { Snackbar } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -34,7 +35,8 @@ export function MessageSnackbar({
 }: MessageSnackbarProps): ReactNode {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const bottom = BOTTOM_OFFSETS[useIsLargeText() ? "largeText" : "regularText"];
+  const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);
+  const bottom = keyboardHeight + BOTTOM_OFFSETS[useIsLargeText() ? "largeText" : "regularText"];
   useAnnouncement(text);
   return (
     <Snackbar

@@ -1,7 +1,7 @@
 import type { BottomTabBarProps } from "expo-router/js-tabs";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { Platform, View } from "react-native";
 
 import { AppText } from "../atoms/AppText";
 import { Icon } from "../atoms/Icon";
@@ -17,6 +17,9 @@ const TABS = [
   { routeName: "more", labelKey: "tabs.more", icon: "ellipsis-horizontal-circle" },
 ] as const;
 
+/** VoiceOver has no trait for "tab". */
+export const TAB_ROLE = Platform.OS === "ios" ? "button" : "tab";
+
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -29,7 +32,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
         return (
           <Touchable
             key={routeName}
-            role="tab"
+            role={TAB_ROLE}
             aria-label={t(labelKey)}
             aria-selected={isActive}
             onPress={() => navigation.navigate(routeName)}

@@ -7,6 +7,7 @@ import type { Clock } from "@/src/services/types";
 
 import { useAppStateEffect } from "../hooks/useAppStateEffect";
 import { useRequiredContext } from "../hooks/useRequiredContext";
+import { useVisibleStore } from "../hooks/useVisibleStore";
 import { useServices } from "./useServices";
 
 const MS_PER_MINUTE = 60_000;
@@ -58,7 +59,9 @@ export function ClockProvider({ children }: ClockProviderProps): ReactNode {
 
 /** Re-renders only when the selected value changes, so `selectValue` must not build an object. */
 export function useNow<Value>(selectValue: (now: LocalMoment) => Value): Value {
-  return useStore(useRequiredContext(ClockContext, "ClockContext"), ({ now }) => selectValue(now));
+  return useVisibleStore(useRequiredContext(ClockContext, "ClockContext"), ({ now }) =>
+    selectValue(now),
+  );
 }
 
 export function useToday(): LocalDate {

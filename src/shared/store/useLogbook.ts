@@ -4,6 +4,7 @@ import { useStore } from "zustand";
 import type { Logbook } from "@/src/domain/types";
 
 import { useRequiredContext } from "../hooks/useRequiredContext";
+import { useVisibleStore } from "../hooks/useVisibleStore";
 import { requireLogbook, type LogbookActions, type LogbookStore } from "./createLogbookStore";
 
 export const LogbookStoreContext = createContext<LogbookStore | null>(null);
@@ -18,7 +19,7 @@ export function useIsOnboarded(): boolean {
 
 /** Re-renders after every write. Throws before onboarding, when no route that uses it is mounted. */
 export function useLogbook(): Logbook {
-  return useStore(useLogbookStore(), requireLogbook);
+  return useVisibleStore(useLogbookStore(), requireLogbook);
 }
 
 /** Returns a getter, for handlers that need the logbook as of the call and not of the last render. */
