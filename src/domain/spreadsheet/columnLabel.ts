@@ -18,10 +18,11 @@ const MAX_LABEL_LENGTH = 80;
 const FIELD_PATTERNS: Patterns<NamedField> = [
   ["endsNextDay", /\b(next day|overnight)\b/],
   ["isOvertimeApproved", /\b(overtime|ot) approved\b/],
+  ["date", /\b(date|petsa)\b|^(days?|araw)$/],
   ["remark", /\b(remark|note|task|activit|accomplishment|description|comment|gawain)/],
   ["type", /\b(type|status|attendance)\b/],
   ["mode", /\bmode\b/],
-  ["date", /\b(date|petsa)\b|^(days?|araw)$/],
+  // "Hours less lunch" is a total, and "Lunch (hours)" is a break.
   ["hours", /\b(hours|hrs)\b.*\b(break|lunch)/],
   ["breakMinutes", /\b(break|lunch)/],
   ["hours", /\b(hours|hrs|total|duration)\b|^oras$/],
@@ -45,7 +46,7 @@ function toWords(label: string): string {
     .replace(/[^a-z]+/g, " ")
     .replace(/\b([ap]) m\b/g, "$1m")
     .replace(/\b(time|am|pm|log|clock|check)(in|out)\b/, "$1 $2")
-    .replace(/\bam pm\b|\bin (?=charge|hours|hrs|min)/g, "")
+    .replace(/\bam pm\b|(?<!time )\bin (?=charge|hours|hrs|min)/g, "")
     .trim();
 }
 
@@ -61,5 +62,6 @@ export function interpretLabel(label: string): LabelMeaning {
   // "Lunch in" starts the break in some sheets and ends it in others, so its direction says nothing.
   if (field === "breakMinutes" && direction)
     return { field: null, direction: null, session: "lunch" };
-  return { field, direction, session };
+  const namesTime = /\b(time|am|pm) (in|out)\b|\b(in|out)$/.test(words);
+  return { field: namesTime ? null : field, direction, session };
 }

@@ -3,7 +3,7 @@ import { isEvidentDate } from "./dateCell";
 import type { SheetRow } from "./parseCsv";
 import { isBlankCell, isEvidentTime, parseTimeCell } from "./timeCell";
 
-export interface SheetHeader {
+interface SheetHeader {
   /** None, one, or two adjacent rows. */
   rows: SheetRow[];
   /** By column index. */
@@ -24,8 +24,8 @@ function hasOnlyText({ cells }: SheetRow): boolean {
 }
 
 function isTimeLabel(cell: string): boolean {
-  const { direction, session } = interpretLabel(cell);
-  return direction !== null || session !== null;
+  const { field, direction, session } = interpretLabel(cell);
+  return field === null && (direction !== null || session !== null);
 }
 
 function countKnownLabels({ cells }: SheetRow): number {
@@ -36,6 +36,13 @@ function scoreRow(row: SheetRow): number {
   const labelCount = row.cells.filter((cell) => !isBlankCell(cell)).length;
   const knownCount = countKnownLabels(row);
   return knownCount >= 2 ? knownCount * KNOWN_LABEL_SCORE + labelCount : labelCount;
+}
+
+/** True when `row` adds time labels or the missing date label, which a title row does not. */
+function completesHeader(row: SheetRow, mainRow: SheetRow): boolean {
+  const isDateLabel = (cell: string): boolean => interpretLabel(cell).field === "date";
+  const addsDateLabel = row.cells.some(isDateLabel) && !mainRow.cells.some(isDateLabel);
+  return addsDateLabel || row.cells.filter(isTimeLabel).length >= 2;
 }
 
 /** A merged cell is saved in its first column only, so "A.M." is repeated over "In" and "Out". */
@@ -62,7 +69,7 @@ export function findHeader(rows: SheetRow[]): SheetHeader {
   if (!mainRow) return { rows: [], labels: [] };
 
   const secondRow = otherRows.find(
-    (row) => Math.abs(row.rowNumber - mainRow.rowNumber) === 1 && countKnownLabels(row) >= 2,
+    (row) => Math.abs(row.rowNumber - mainRow.rowNumber) === 1 && completesHeader(row, mainRow),
   );
   if (!secondRow) return { rows: [mainRow], labels: mainRow.cells };
   const [upperRow, lowerRow] =

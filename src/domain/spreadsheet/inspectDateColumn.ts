@@ -1,7 +1,8 @@
 import type { DateRange, LocalDate } from "../types";
-import { getCell, type ColumnMapping } from "./columnMapping";
+import { type ColumnMapping } from "./columnMapping";
 import { parseDateCell, type DateOrder, type DateParts } from "./dateCell";
 import { toExcerpt } from "./excerpt";
+import { listDateCells } from "./listDateCells";
 import type { Sheet } from "./readSheet";
 import { isDayNumberColumn, resolveDates, type DateAnswers } from "./resolveDates";
 
@@ -28,8 +29,8 @@ function hasExclusiveDate(reading: Reading, otherReading: Reading): boolean {
 }
 
 /** Finds what the whole column settles: one `1/13/2027` makes every date month first. */
-export function inspectDateColumn({ rows }: Sheet, mapping: ColumnMapping): DateColumn {
-  const cells = rows.map((row) => getCell(row, mapping, "date"));
+export function inspectDateColumn(sheet: Sheet, mapping: ColumnMapping): DateColumn {
+  const cells = listDateCells(sheet, mapping);
   const readColumn = (order: DateOrder): Reading => cells.map((cell) => parseDateCell(cell, order));
   const monthFirst = readColumn("monthFirst");
   const dayFirst = readColumn("dayFirst");

@@ -68,7 +68,7 @@ function containsAnotherRow({ cells }: SheetRow, { delimiter, newline }: Dialect
       lineCells.some(
         (cell) => parseDateCell(cell, "monthFirst") ?? parseDateCell(cell, "dayFirst"),
       ) &&
-      lineCells.some((cell) => isEvidentTime(cell) || parseDayLabel(cell))
+      lineCells.some((cell) => isEvidentDate(cell) || isEvidentTime(cell) || parseDayLabel(cell))
     );
   });
 }
@@ -77,7 +77,10 @@ function containsAnotherRow({ cells }: SheetRow, { delimiter, newline }: Dialect
 export function parseCsv(text: string): CsvResult {
   const dialect = detectDialect(text);
   const overLimit: CsvResult = { isValid: false, problem: { kind: "tooManyCells" } };
-  if (text.split(dialect.delimiter, MAX_CELL_COUNT + 1).length > MAX_CELL_COUNT) return overLimit;
+  // Millions of delimiters or quotes in one row would stall the parser before any row limit applies.
+  const isTooFrequent = (character: string): boolean =>
+    text.split(character, MAX_CELL_COUNT + 1).length > MAX_CELL_COUNT;
+  if ([dialect.delimiter, '"'].some(isTooFrequent)) return overLimit;
 
   // Fast mode splits the whole text before it applies `preview`.
   const { data, errors, meta } = Papa.parse<string[]>(text, {

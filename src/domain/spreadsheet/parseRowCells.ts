@@ -5,7 +5,7 @@ import type { Sheet } from "./readSheet";
 import type { ShiftCells } from "./readShift";
 import { parseRemarkCell } from "./remarkCell";
 import type { WrittenTime } from "./resolveTimes";
-import { isBlankCell, parseTimeCell } from "./timeCell";
+import { isBlankCell, isEvidentTime, parseTimeCell } from "./timeCell";
 import {
   parseBooleanCell,
   parseBreakCell,
@@ -27,13 +27,26 @@ export interface RowCells extends ShiftCells {
   remark: string;
   /** The first field whose cell is neither blank nor readable. */
   invalidField: ImportField | null;
-  /** True when the row is longer than the header, so its cells may be in the wrong columns. */
-  hasExtraCells: boolean;
+  /** True when the cells may be in the wrong columns. */
+  isMisaligned: boolean;
 }
 
 function isRemarkLast({ headerLength }: Sheet, mapping: ColumnMapping): boolean {
   const lastIndex = Math.max(headerLength - 1, ...Object.values(mapping));
   return headerLength > 0 && mapping.remark === lastIndex;
+}
+
+function isMisaligned({ cells }: SheetRow, sheet: Sheet, mapping: ColumnMapping): boolean {
+  if (sheet.headerLength === 0) return false;
+  if (!cells.slice(sheet.headerLength).every(isBlankCell)) return !isRemarkLast(sheet, mapping);
+  // A missing delimiter moves the day's hours, such as `8`, into a time column.
+  const lastIndex = cells.length - 1;
+  return (
+    lastIndex < (mapping.hours ?? 0) &&
+    TIME_FIELDS.some((field) => mapping[field] === lastIndex) &&
+    /^\s*\d\d?\s*$/.test(cells[lastIndex] ?? "") &&
+    cells.some(isEvidentTime)
+  );
 }
 
 function readRemark(row: SheetRow, sheet: Sheet, mapping: ColumnMapping): string {
@@ -56,7 +69,7 @@ export function parseRowCells(row: SheetRow, sheet: Sheet, mapping: ColumnMappin
     const cell = getCell(row, mapping, field);
     if (isBlankCell(cell)) return null;
     const value = parseCell(cell);
-    if (value === null) invalidFields.push(field);
+    if (value === null && !parseDayLabel(cell)) invalidFields.push(field);
     return value;
   }
 
@@ -71,7 +84,6 @@ export function parseRowCells(row: SheetRow, sheet: Sheet, mapping: ColumnMappin
   }
 
   const breakLabel = sheet.columns.find(({ index }) => index === mapping.breakMinutes)?.label ?? "";
-  const extraCells = sheet.headerLength > 0 ? row.cells.slice(sheet.headerLength) : [];
   return {
     times,
     timeLabel,
@@ -83,6 +95,6 @@ export function parseRowCells(row: SheetRow, sheet: Sheet, mapping: ColumnMappin
     sheetMinutes: parseDurationCell(getCell(row, mapping, "hours")),
     remark: readRemark(row, sheet, mapping),
     invalidField: invalidFields[0] ?? null,
-    hasExtraCells: !extraCells.every(isBlankCell) && !isRemarkLast(sheet, mapping),
+    isMisaligned: isMisaligned(row, sheet, mapping),
   };
 }

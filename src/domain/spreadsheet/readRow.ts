@@ -13,7 +13,8 @@ import { isBlankCell } from "./timeCell";
 import { parseDayLabel, type DayLabel } from "./valueCells";
 
 export type RowProblem =
-  | { kind: "noDate" | "noMonth" | "noTimes" | "timeOrder" | "dayOffWithTimes" | "extraCells" }
+  | { kind: "noDate" | "noMonth" | "misaligned" }
+  | { kind: "noTimes" | "timeOrder" | "dayOffWithTimes" | "breakInSplitDay" }
   | { kind: "invalidCell"; field: ImportField; value: string }
   | { kind: "duplicateDate"; otherRowNumber: number }
   /** `message` is a `ValidationCode`, or a message of zod's own. */
@@ -27,7 +28,7 @@ export interface DayReading {
 }
 
 /** A "skipped" row has no day in it: a heading, a total, a rest day or an unused date. */
-export type RowReading =
+type RowReading =
   DayReading | { status: "unreadable"; problem: RowProblem } | { status: "skipped" };
 
 export interface RowContext extends TimeLayout {
@@ -78,7 +79,7 @@ export function readRow(row: SheetRow, date: LocalDate | null, context: RowConte
   const { sheet, mapping, today } = context;
   const cells = parseRowCells(row, sheet, mapping);
   if (date === null) return readUndatedRow(row, cells, mapping);
-  if (cells.hasExtraCells) return rejectRow({ kind: "extraCells" });
+  if (cells.isMisaligned) return rejectRow({ kind: "misaligned" });
   if (cells.invalidField) return rejectCell(row, mapping, cells.invalidField);
 
   const { remark, isOvertimeApproved, sheetMinutes } = cells;
@@ -96,6 +97,9 @@ export function readRow(row: SheetRow, date: LocalDate | null, context: RowConte
   if (cells.typeLabel || isRemarkedAbsent) return rejectRow({ kind: "dayOffWithTimes" });
   const reading = readShift(cells, context);
   if (!reading) return rejectRow({ kind: "timeOrder" });
+  if (reading.shift.mode === "split" && reading.shift.breakMinutes > 0) {
+    return rejectRow({ kind: "breakInSplitDay" });
+  }
   const draft: EntryDraft = {
     date,
     type: "work",

@@ -1,7 +1,7 @@
-import { isEvidentDate } from "./dateCell";
 import { toExcerpt } from "./excerpt";
 import { findHeader } from "./findHeader";
 import { MIN_COLUMN_COUNT, parseCsv, type CsvProblem, type SheetRow } from "./parseCsv";
+import { rejoinSplitDates } from "./rejoinSplitDates";
 import { isBlankCell } from "./timeCell";
 
 export interface SheetColumn {
@@ -34,18 +34,6 @@ function isMisdecoded(text: string): boolean {
   return !text.startsWith("\uFEFF") && (text.includes("\uFFFD") || text.includes("\0"));
 }
 
-/** Rejoins `Jan 11, 2027` that was typed without quotes, and so was split at its comma. */
-function rejoinSplitDate(row: SheetRow): SheetRow {
-  const { cells } = row;
-  const index = cells.findIndex(
-    (cell, cellIndex) =>
-      /^ 20\d\d *$/.test(cells[cellIndex + 1] ?? "") && /[a-z]/i.test(cell) && isEvidentDate(cell),
-  );
-  if (index === -1) return row;
-  const date = cells.slice(index, index + 2).join(",");
-  return { ...row, cells: [...cells.slice(0, index), date, ...cells.slice(index + 2)] };
-}
-
 function listColumns(labels: string[], rows: SheetRow[]): SheetColumn[] {
   const lastIndex = [labels, ...rows.map(({ cells }) => cells)].reduce(
     (maxIndex, cells) =>
@@ -75,8 +63,7 @@ export function readSheet({ name, text }: { name: string; text: string }): Sheet
   const dataRows = csv.rows.filter((row) => row.rowNumber > (header.rows.at(-1)?.rowNumber ?? 0));
   if (dataRows.length === 0) return { isValid: false, problem: { kind: "empty" } };
 
-  const hasYearColumn = header.labels.some((label) => /year|taon/i.test(label));
-  const rows = delimiter === "," && !hasYearColumn ? dataRows.map(rejoinSplitDate) : dataRows;
+  const rows = delimiter === "," ? rejoinSplitDates(dataRows, header.labels) : dataRows;
   const columns = listColumns(header.labels, rows);
   if (columns.length < MIN_COLUMN_COUNT) return { isValid: false, problem: { kind: "notTable" } };
   const headerLength = header.labels.length;

@@ -6,6 +6,7 @@ import {
   type ImportField,
 } from "./columnMapping";
 import { isEvidentDate } from "./dateCell";
+import { MIN_COLUMN_COUNT } from "./parseCsv";
 import type { Sheet, SheetColumn } from "./readSheet";
 import { parseTimeCell } from "./timeCell";
 import { hasMostly, isTimeColumn, suggestTimeColumns, type LabelledColumn } from "./timeColumns";
@@ -13,6 +14,15 @@ import { parseModeCell } from "./valueCells";
 
 function labelColumns({ columns }: Sheet): LabelledColumn[] {
   return columns.map((column) => ({ ...column, ...interpretLabel(column.label) }));
+}
+
+/** A repeated date label starts another table, whose times belong to other dates. */
+function takeFirstTable(columns: LabelledColumn[]): LabelledColumn[] {
+  const labels = columns.map(({ label }) => label);
+  const endIndex = columns.findIndex(
+    ({ field, label }, position) => field === "date" && labels.indexOf(label) < position,
+  );
+  return endIndex >= MIN_COLUMN_COUNT ? columns.slice(0, endIndex) : columns;
 }
 
 function findDateColumn(columns: LabelledColumn[]): SheetColumn | undefined {
@@ -36,7 +46,7 @@ function canHoldField(column: LabelledColumn, field: ImportField): boolean {
 
 /** Suggests columns by their labels, and the date and times by their values where labels fail. */
 export function suggestMapping(sheet: Sheet): ColumnMapping {
-  const columns = labelColumns(sheet);
+  const columns = takeFirstTable(labelColumns(sheet));
   const mapping = suggestTimeColumns(columns);
   for (const field of OPTIONAL_FIELDS) {
     const candidates = columns.filter((column) => canHoldField(column, field));

@@ -97,6 +97,14 @@ describe("day numbers", () => {
     ]);
   });
 
+  it("takes the month and the year from their own columns", () => {
+    const { dateColumn } = openCsv(
+      "Year,Month,Day,In,Out\n2027,Jan,11,8:00,17:00\n,Feb,12,8:00,17:00\n,,15,8:00,17:00",
+    );
+
+    expect(readDateColumn(dateColumn, {})).toEqual(["2027-01-11", "2027-02-12", "2027-02-15"]);
+  });
+
   it("gives no date to the rows of a second month", () => {
     expect(readDateColumn(inspectCells("28", "1", "29"), { month: "2027-01" })).toEqual([
       "2027-01-28",

@@ -29,11 +29,18 @@ it.each([
   ["2027-01-11,,,,Made holiday posters,8", { kind: "noTimes" }],
   ["2027-01-11,8:00,17:00,Absent", { kind: "dayOffWithTimes" }],
   ["2027-01-11,8:00,17:00,,ABSENT", { kind: "dayOffWithTimes" }],
-  ["2027-01-11,8:00,17:00,,Sorted, filed,9", { kind: "extraCells" }],
+  ["2027-01-11,8:00,17:00,,Sorted, filed,9", { kind: "misaligned" }],
+  ["2027-01-11,8:00,4", { kind: "misaligned" }],
   ["2027-01-11,8:00,8:00", { kind: "invalidEntry", message: "timeOutNotAfterTimeIn" }],
   ["2027-06-02,8:00,17:00", { kind: "invalidEntry", message: "workInFuture" }],
 ])("reports %j as %j", (row, problem) => {
   expect(listRowProblems(createCsv(row))).toEqual([{ rowNumber: 2, ...problem }]);
+});
+
+it("reads a holiday that is written across the break column too", () => {
+  expect(importDrafts("Date,In,Out,Break\n2027-01-11,HOLIDAY,HOLIDAY,HOLIDAY")).toMatchObject([
+    { type: "holiday" },
+  ]);
 });
 
 it("reports a remark of over 4,000 characters", () => {

@@ -42,6 +42,17 @@ it.each([
   expect(listRowProblems(text)).toEqual([]);
 });
 
+it.each([
+  "Jan 11,2027,20:00,6:00",
+  "Monday, January 11, 2027,20:00,6:00",
+  "Jan 11, 2027,2000,0600",
+  "Jan 11,2000,0600",
+])("tells the year from the time in of %j", (row) => {
+  expect(importDrafts(`Date,In,Out,Notes\n${row}`, { year: 2027 })).toMatchObject([
+    { date: "2027-01-11", shift: { amIn: "20:00", pmOut: "06:00" } },
+  ]);
+});
+
 it("keeps the first row of a file without a header", () => {
   const drafts = importDrafts("2027-01-11,ABSENT,\n2027-01-12,8:00,17:00");
 

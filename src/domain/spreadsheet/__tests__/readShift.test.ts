@@ -71,3 +71,9 @@ it("takes a break off a straight shift", () => {
 it("does not take lunch off twice when a break column repeats it", () => {
   expect(readDay("Date,In,Out,In,Out,Break\n2027-01-11,8:00,12:00,1:00,5:00,60").minutes).toBe(480);
 });
+
+it("reports a break that is not the lunch of a split day", () => {
+  expect(listRowProblems("Date,In,Out,In,Out,Break\n2027-01-11,8:00,12:00,1:00,5:00,15")).toEqual([
+    { rowNumber: 2, kind: "breakInSplitDay" },
+  ]);
+});

@@ -16,6 +16,9 @@ it.each([
   "Date,Time in,Lunch,Back,Time out",
   "Petsa,Pasok sa umaga,Labas sa umaga,Pasok sa hapon,Uwi",
   ",Morning,,Afternoon,\nDate,Time in,Time out,Time in,Time out",
+  "Attendance date,Time in (24 hrs),Time out (24 hrs),Attendance in,Attendance out",
+  "Start date:,Assigned to: Records,Required hours:\nDate,In,Out,In,Out",
+  "Date,Time,,,\n,AM,,PM,\n,In,Out,In,Out",
   "Fecha,Entrada,Salida,Entrada,Salida",
   "",
 ])("finds the date and four times under %j", (header) => {
@@ -61,6 +64,14 @@ it("lists overtime columns as times that would be left out", () => {
     "OT in",
     "OT out",
   ]);
+});
+
+it("does not join the times of two tables side by side", () => {
+  const { mapping } = openCsv(
+    "Date,In,Out,,Date,In,Out\n2027-01-11,8:00,12:00,,2027-02-11,13:00,17:00",
+  );
+
+  expect(mapping).toEqual({ date: 0, amIn: 1, pmOut: 2 });
 });
 
 it("takes an assigned column away from its previous field", () => {

@@ -156,6 +156,7 @@ export const spreadsheet = {
     noTimes: "It has no times, and doesn't say Holiday or Absent",
     timeOrder: "Its times aren't in order. Check AM and PM",
     dayOffWithTimes: "It's marked as a day off, but it has times",
-    extraCells: "It has more cells than the header. Look for an extra comma",
+    breakInSplitDay: "A morning or afternoon session can't have a break. Clear its Break cell",
+    misaligned: "Its cells don't line up with the header. Look for an extra or a missing comma",
   },
 };

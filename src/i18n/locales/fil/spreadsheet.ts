@@ -158,6 +158,8 @@ export const spreadsheet: typeof english = {
     noTimes: "Wala itong oras, at hindi nakasulat na Holiday o Absent",
     timeOrder: "Hindi sunod-sunod ang mga oras. I-check ang AM at PM",
     dayOffWithTimes: "Nakamarkang walang pasok, pero may mga oras",
-    extraCells: "Mas marami ang cell nito kaysa sa header. Hanapin ang sobrang kuwit",
+    breakInSplitDay:
+      "Hindi puwedeng may break ang session sa umaga o hapon. Burahin ang Break nito",
+    misaligned: "Hindi tugma sa header ang mga cell nito. Hanapin ang sobra o kulang na kuwit",
   },
 };
