@@ -113,7 +113,7 @@ describe("preview", () => {
   it("shows the total before and after", async () => {
     await previewCsv(TWO_DAYS_CSV, MONDAY_LOGBOOK);
 
-    expect(screen.getByText("Your total goes from 8h to 17h")).toBeVisible();
+    expect(screen.getByText("Your total: 8h → 17h")).toBeVisible();
   });
 
   it.each([

@@ -1,8 +1,10 @@
 import { listDates } from "@/src/domain/dates";
 import type { Page } from "@playwright/test";
 
-import { pickFile } from "../../openApp";
+import { pickFile, pressControl } from "../../openApp";
 import { pressControls, type GalleryState } from "../galleryState";
+
+type Prepare = (page: Page) => Promise<void>;
 
 const TYPICAL_CSV = `Daily time record
 Date,A.M.,,P.M.,,Hours,Tasks
@@ -43,10 +45,18 @@ function pickCsv(
   text: string,
   steps: Parameters<typeof pressControls> = [],
   fileName = "OJT time record.csv",
-): (page: Page) => Promise<void> {
+): Prepare {
   return async (page) => {
     await pickFile(page, "Choose a CSV file", fileName, text);
     await pressControls(...steps)(page);
+  };
+}
+
+/** A failing disk also fails the daily snapshot, whose dialog would cover the state a moment later. */
+function dismissSnapshotErrorBefore(prepare: Prepare): Prepare {
+  return async (page) => {
+    await pressControl(page, "OK");
+    await prepare(page);
   };
 }
 
@@ -55,7 +65,11 @@ const STATES: Omit<GalleryState, "route">[] = [
   { name: "empty", options: { sample: "empty" } },
   { name: "export-saved", prepare: pressControls("Save to folder") },
   { name: "export-busy", options: { stall: "disk" }, prepare: pressControls("Share CSV") },
-  { name: "export-failed", options: { fail: "disk" }, prepare: pressControls("Share CSV") },
+  {
+    name: "export-failed",
+    options: { fail: "disk" },
+    prepare: dismissSnapshotErrorBefore(pressControls("Share CSV")),
+  },
   { name: "sharing-unavailable", options: { fail: "share" }, prepare: pressControls("Share CSV") },
   { name: "file-workbook", prepare: pickCsv("PK", [], "Time record.xlsx") },
   { name: "file-not-utf8", prepare: pickCsv(`${TYPICAL_CSV}Para\uFFFDaque`) },
@@ -103,7 +117,7 @@ const STATES: Omit<GalleryState, "route">[] = [
   {
     name: "import-failed",
     options: { fail: "disk" },
-    prepare: pickCsv(TYPICAL_CSV, ["Continue", "Import"]),
+    prepare: dismissSnapshotErrorBefore(pickCsv(TYPICAL_CSV, ["Continue", "Import"])),
   },
   { name: "import-done", prepare: pickCsv(TYPICAL_CSV, ["Continue", "Import"]) },
 ];

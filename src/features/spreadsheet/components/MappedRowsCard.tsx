@@ -21,6 +21,11 @@ import type { PickedSheet } from "../hooks/usePickSheet";
 
 const SHOWN_ROW_COUNT = 3;
 
+/** Drops seconds, which the import ignores and a narrow column has no room for. */
+function shortenCell(cell: string): string {
+  return toExcerpt(cell).replace(/(\d:\d\d):\d\d/, "$1");
+}
+
 interface MappedRowsCardProps extends PickedSheet {
   mapping: ColumnMapping;
 }
@@ -38,7 +43,7 @@ export function MappedRowsCard({ fileName, sheet, mapping }: MappedRowsCardProps
   const rows = sheet.rows
     .slice(startIndex, startIndex + SHOWN_ROW_COUNT)
     .map((row) =>
-      fields.map((field) => toExcerpt(getCell(row, mapping, field)) || t("common.noValue")),
+      fields.map((field) => shortenCell(getCell(row, mapping, field)) || t("common.noValue")),
     );
 
   return (

@@ -34,7 +34,7 @@ export function OmittedRow({ row, problem }: OmittedRowProps): ReactNode {
           {describeProblem(problem)}
         </AppText>
       )}
-      <AppText variant="caption" color="foregroundMuted" numberOfLines={2}>
+      <AppText variant="caption" color="foregroundMuted">
         {toExcerpt(cellsText, MAX_EXCERPT_LENGTH)}
       </AppText>
     </View>

@@ -5,6 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { calculateCreditedMinutes } from "@/src/domain/credit";
 import { formatDuration } from "@/src/domain/formatFigures";
 import { SESSION_FIELDS } from "@/src/domain/shift";
+import { toExcerpt } from "@/src/domain/spreadsheet/excerpt";
 import type { PlannedDay } from "@/src/domain/spreadsheet/planImport";
 import type { Shift } from "@/src/domain/types";
 import { AppText } from "@/src/shared/atoms/AppText";
@@ -79,8 +80,8 @@ export function PlannedDayRow({ day, isKept }: PlannedDayRowProps): ReactNode {
         </View>
       )}
       {entry.remark !== "" && (
-        <AppText variant="caption" color="foregroundMuted" numberOfLines={1}>
-          {entry.remark}
+        <AppText variant="caption" color="foregroundMuted">
+          {toExcerpt(entry.remark)}
         </AppText>
       )}
       {pills.length > 0 && (

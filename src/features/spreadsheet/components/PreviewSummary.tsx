@@ -50,6 +50,7 @@ export function PreviewSummary({
           variant="label"
           color={before === after ? "foregroundMuted" : "hours"}
           align="center"
+          isScaleCapped
         >
           {before === after
             ? t("spreadsheet.preview.sameTotal", { before })

@@ -32,7 +32,7 @@ export function SampleTable({ label, header, rows }: SampleTableProps): ReactNod
                 weight={rowIndex === 0 ? "semibold" : "medium"}
                 color={rowIndex === 0 ? "hours" : "foreground"}
                 align="center"
-                numberOfLines={2}
+
                 isScaleCapped
               >
                 {cell}

@@ -112,8 +112,8 @@ export const spreadsheet = {
   },
   preview: {
     title: "Check your days",
-    figure: { new: "to add", logged: "already logged", unreadable: "unreadable" },
-    newTotal: "Your total goes from {{before}} to {{after}}",
+    figure: { new: "to add", logged: "logged", unreadable: "unreadable" },
+    newTotal: "Your total: {{before}} → {{after}}",
     sameTotal: "Your total stays at {{before}}",
     overLimitTitle: "That's too many days",
     noDaysTitle: "No days to import",

@@ -115,7 +115,7 @@ export const spreadsheet: typeof english = {
   preview: {
     title: "I-check ang mga araw mo",
     figure: { new: "idadagdag", logged: "naka-log na", unreadable: "hindi mabasa" },
-    newTotal: "Mula {{before}}, magiging {{after}} ang kabuuan mo",
+    newTotal: "Kabuuan mo: {{before}} → {{after}}",
     sameTotal: "Mananatiling {{before}} ang kabuuan mo",
     overLimitTitle: "Sobra ang dami ng araw",
     noDaysTitle: "Walang araw na mai-import",
