@@ -45,15 +45,19 @@ function completesHeader(row: SheetRow, mainRow: SheetRow): boolean {
   return addsDateLabel || row.cells.filter(isTimeLabel).length >= 2;
 }
 
-/** A merged cell is saved in its first column only, so "A.M." is repeated over "In" and "Out". */
+/** A merged cell is saved in only one of its columns, so "A.M." is repeated over "In" and "Out". */
 function joinLabels(upperCells: string[], lowerCells: string[]): string[] {
+  const labels = Array.from({ length: Math.max(upperCells.length, lowerCells.length) }, () => "");
+  const indexes = [...labels.keys()];
+  const isGroupLabelLast = isBlankCell(upperCells[lowerCells.findIndex(isTimeLabel)] ?? "");
   let groupLabel = "";
-  return Array.from({ length: Math.max(upperCells.length, lowerCells.length) }, (_, index) => {
+  for (const index of isGroupLabelLast ? indexes.reverse() : indexes) {
     const upperLabel = upperCells[index]?.trim() ?? "";
     const lowerLabel = lowerCells[index]?.trim() ?? "";
     if (upperLabel !== "" || !isTimeLabel(lowerLabel)) groupLabel = upperLabel;
-    return `${groupLabel} ${lowerLabel}`;
-  });
+    labels[index] = `${groupLabel} ${lowerLabel}`;
+  }
+  return labels;
 }
 
 /** Finds the row above the first day that looks most like labels, and the other row of a two-row header. */

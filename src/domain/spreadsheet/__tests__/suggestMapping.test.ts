@@ -19,6 +19,7 @@ it.each([
   "Attendance date,Time in (24 hrs),Time out (24 hrs),Attendance in,Attendance out",
   "Start date:,Assigned to: Records,Required hours:\nDate,In,Out,In,Out",
   "Date,Time,,,\n,AM,,PM,\n,In,Out,In,Out",
+  "Date,,AM,,PM\n,In,Out,In,Out",
   "Fecha,Entrada,Salida,Entrada,Salida",
   "",
 ])("finds the date and four times under %j", (header) => {
