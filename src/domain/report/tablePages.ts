@@ -41,6 +41,7 @@ export function layOutTablePages(
   const bodyHeight =
     area.height -
     TABLE_SIZES.columnHeaders -
+    (footnotes.length > 0 ? TABLE_SIZES.footnoteGap : 0) -
     estimateFootnotesHeight(footnotes, area.width, TEXT_STYLES.caption);
 
   const pages = paginateSections(sections, {

@@ -20,9 +20,10 @@ export function formatFontCss({ fontSize, lineHeight, isBold }: TextStyle): stri
   return `font-size: ${fontSize}pt; line-height: ${lineHeight}pt; font-weight: ${isBold ? 700 : 400};`;
 }
 
-// iOS lays a page out at 1.25 px a point and shrinks wider content to fit. A body as wide as the
-// paper, at 1.33 px a point, therefore prints at the same scale as on Android. A page has a minimum
+// WebKit lays a page out at 1.25 px a point and shrinks wider content to fit. A body as wide as
+// the paper, at 1.33 px a point, thus prints at one scale on iOS and Android. A page has a minimum
 // height and no overflow rule: content that exceeds its estimate continues on an extra sheet.
+// `.content` must stay a block. WebKit shifts a flex box of that height down, onto a second sheet.
 const DOCUMENT_CSS = `
 @page { size: {{paper.width}}pt {{paper.height}}pt; margin: 0; }
 * { box-sizing: border-box; margin: 0; padding: 0; }
@@ -34,10 +35,7 @@ body {
 }
 .page { padding: ${PAGE_PADDING.top}pt ${PAGE_PADDING.side}pt ${PAGE_PADDING.bottom}pt; }
 .page + .page { page-break-before: always; break-before: page; }
-.content {
-  display: flex; flex-direction: column; justify-content: space-between;
-  min-height: {{contentHeight}}pt;
-}
+.content { min-height: {{contentHeight}}pt; }
 .page-footer {
   display: flex; justify-content: space-between; align-items: flex-end;
   height: ${PAGE_FOOTER_HEIGHT}pt;

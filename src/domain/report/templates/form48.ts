@@ -3,7 +3,7 @@ import { TEXT_STYLES } from "../textLayout";
 import { formatFontCss, INK } from "./document";
 
 /** In points. `fixedParts` is the height of a copy without its day rows and its wrapping text. */
-export const FORM_48_SIZES = { copyGap: 30, fixedParts: 283.5, maxRow: 20.25 } as const;
+export const FORM_48_SIZES = { copyGap: 30, fixedParts: 286.5, maxRow: 20.25 } as const;
 
 const styleCss = `
 .copies { display: grid; grid-template-columns: 1fr ${FORM_48_SIZES.copyGap}pt 1fr; }
@@ -26,10 +26,13 @@ const styleCss = `
 .day > * {
   height: var(--row-height); font-size: min(8pt, var(--row-height) - 0.75pt); line-height: 4.5pt;
 }
+.day th { padding-right: 7.5pt; }
+.day sup { vertical-align: 1.5pt; }
 .day .label { background: ${INK.tint}; font-style: italic; }
 .total { height: 14.25pt; font-weight: 700; }
 .total th { padding-right: 6pt; text-align: right; }
 .statement { padding-top: 6pt; font-style: italic; }
+.affiliation { padding-top: 2.25pt; text-align: center; }
 .credited {
   display: flex; justify-content: space-between; margin: 6pt 0 3pt; padding: 3pt 6pt;
   border-radius: 3pt; background: ${INK.tint}; font-weight: 700;
@@ -81,8 +84,8 @@ const copy = `
   <p class="statement">Verified as to the prescribed office hours:</p>
   {{#inCharge}}{{> signature}}{{/inCharge}}
   <p class="credited"><span>Training hours credited</span> <span>{{creditedHours}}</span></p>
-  <p class="caption">{{affiliation}}</p>
   {{> footnotes}}
+  <p class="affiliation caption">{{affiliation}}</p>
 </div>`;
 
 const page = `

@@ -1,12 +1,13 @@
 import { INK } from "./document";
 
-/** In points. All but `cellPadding` are row heights. */
+/** In points. The first four are row heights. */
 export const TABLE_SIZES = {
   columnHeaders: 27,
   sectionHeading: 21,
   total: 16.5,
   grandTotal: 22.5,
   cellPadding: 6,
+  footnoteGap: 4.5,
 } as const;
 
 export const TABLE_CSS = `
@@ -30,11 +31,11 @@ thead tr:only-child { height: 19.5pt; }
   border-top: 0.75pt solid ${INK.text}; border-bottom: 2.25pt double ${INK.text};
 }
 .hours .sum { float: right; }
+.footnotes p:first-child { padding-top: ${TABLE_SIZES.footnoteGap}pt; }
 `;
 
 /** A style supplies the partials `columns` (`<colgroup>` and `<thead>`) and `row`. */
 export const TABLE_PAGE_TEMPLATE = `
-<div>
 {{#opening}}{{#header}}{{> header}}{{/header}}{{#summary}}{{> summary}}{{/summary}}{{/opening}}
 {{^opening}}{{> runningHeader}}{{/opening}}
 {{#slices.length}}
@@ -63,6 +64,5 @@ export const TABLE_PAGE_TEMPLATE = `
   </tbody>
 </table>
 {{/slices.length}}
-{{#closing}}{{#signatures}}{{> signatures}}{{/signatures}}{{/closing}}
-</div>
-{{> footnotes}}`;
+{{> footnotes}}
+{{#closing}}{{#signatures}}{{> signatures}}{{/signatures}}{{/closing}}`;
