@@ -23,7 +23,7 @@ interface TimeCell {
   isNextDay: boolean;
 }
 
-export interface Form48Row {
+interface Form48Row {
   dayOfMonth: number;
   markers: Marker[];
   /** Written across the row instead of `cells`. */

@@ -27,7 +27,7 @@ export interface PaginationHeights {
 }
 
 /** The rows of one section on one page. */
-export interface SectionSlice<Section extends { rows: readonly Row[] }> {
+interface SectionSlice<Section extends { rows: readonly Row[] }> {
   section: Section;
   rows: (Section["rows"][number] & { isContinuation: boolean })[];
   startsSection: boolean;

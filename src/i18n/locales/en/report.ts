@@ -8,8 +8,6 @@ export const report = {
     journal: { name: "Journal", description: "Weekly, with your notes" },
   },
   rangeKind: { all: "All", month: "Month", week: "Week", custom: "Custom" },
-  from: "from",
-  to: "to",
   credited: "counted",
   paperSize: "Paper size",
   paper: {

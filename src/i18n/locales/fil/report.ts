@@ -10,8 +10,6 @@ export const report: typeof english = {
     journal: { name: "Journal", description: "Lingguhan, may notes" },
   },
   rangeKind: { all: "Lahat", month: "Buwan", week: "Linggo", custom: "Iba pa" },
-  from: "mula",
-  to: "hanggang",
   credited: "nabilang",
   paperSize: "Laki ng papel",
   paper: {
