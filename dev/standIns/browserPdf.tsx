@@ -1,9 +1,8 @@
-import { randomUUID } from "expo-crypto";
-import { useEffect, useState, type ReactNode } from "react";
-
 import type { AppServices, FileStore, PageSize, PdfViewerProps } from "@/src/services/types";
 import { SPACE } from "@/src/shared/theme/tokens";
 import { usePalette } from "@/src/shared/theme/usePalette";
+import { randomUUID } from "expo-crypto";
+import { useEffect, useState, type ReactNode } from "react";
 
 import type { DevOptions } from "../devOptions";
 
