@@ -105,6 +105,8 @@ module.exports = defineConfig([
   },
   expoConfig,
   {
+    // dev/ has its own package.json, but its packages are the root's.
+    settings: { "import/external-module-folders": [`${__dirname}/node_modules`] },
     rules: {
       eqeqeq: "error",
       "no-empty": "error",

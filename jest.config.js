@@ -15,6 +15,10 @@ function createPlatformProject(platform) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ["**/*.test.tsx", "**/src/services/native/**/*.test.ts"],
+    testPathIgnorePatterns: [
+      "/node_modules/",
+      ...(platform === "ios" ? ["\\.android\\.test\\."] : []),
+    ],
     setupFilesAfterEnv: ["<rootDir>/test/setUpPlatform.ts"],
     transformIgnorePatterns: [`/node_modules/(?!(${TRANSFORMED_PACKAGES.join("|")}))`],
   };

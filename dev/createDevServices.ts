@@ -1,7 +1,7 @@
-import type { AppServices, Clock, FileStore } from "@/src/services/types";
 import { randomUUID } from "expo-crypto";
 import type { SqlJsStatic } from "sql.js";
 
+import type { AppServices, Clock, FileStore } from "@/src/services/types";
 
 import type { DevOptions } from "./devOptions";
 import { createBrowserDatabase } from "./standIns/browserDatabase";

@@ -1,19 +1,17 @@
-import { CAPPED_FONT_SCALE, MAX_FONT_SCALE } from "@/src/shared/theme/tokens";
 import { router } from "expo-router";
 import { Appearance, BackHandler, Dimensions, type ScaledSize } from "react-native";
 
-
 import type { DevOptions } from "./devOptions";
+import { emulateFontScale } from "./emulateFontScale";
 
 const MAX_PHONE_WIDTH = 430;
 
-function addPageStyles(fontScale: number): void {
+function addPageStyles(): void {
   const style = document.createElement("style");
   style.textContent = `
     html body { background: #8c8982 !important; }
     #root { max-width: ${MAX_PHONE_WIDTH}px; margin: 0 auto; overflow: clip; }
-    [dir="auto"]:not([style*="Ionicons"]) { zoom: ${Math.min(fontScale, MAX_FONT_SCALE)}; }
-    [dir="auto"][data-testid="scale-capped-text"], input[dir]:not([aria-label]) { zoom: ${Math.min(fontScale, CAPPED_FONT_SCALE)}; }
+    input, textarea { outline: none; }
   `;
   document.head.append(style);
 }
@@ -49,7 +47,8 @@ function emulateBackButton(): void {
 
 /** Supplies the phone settings and hardware that react-native-web lacks. */
 export function emulatePhone({ fontScale = 1, theme, language }: DevOptions): void {
-  addPageStyles(fontScale);
+  addPageStyles();
+  if (fontScale !== 1) emulateFontScale(fontScale);
   emulateWindowSize(fontScale);
   emulateBackButton();
   Appearance.setColorScheme = (scheme) => {

@@ -1,8 +1,8 @@
-import { AppRoot } from "@/src/AppRoot";
 import { registerRootComponent } from "expo";
 import initSqlJs from "sql.js";
 import sqlWasmUrl from "sql.js/dist/sql-wasm-browser.wasm";
 
+import { AppRoot } from "@/src/AppRoot";
 
 import { createDevServices } from "./createDevServices";
 import { parseDevOptions } from "./devOptions";

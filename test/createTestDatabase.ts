@@ -33,8 +33,12 @@ export async function createTestDatabase(fileBytes?: Uint8Array): Promise<TestDa
     quarantinedFiles,
     openRepository: () => createSqliteRepository(drizzle(client, { logger: { logQuery } })),
     async quarantineFile() {
-      quarantinedFiles.push(client);
+      const quarantinedClient = client;
+      quarantinedFiles.push(quarantinedClient);
       client = new Database();
+      return () => {
+        client = quarantinedClient;
+      };
     },
     failStatement(statementNumber) {
       statementsUntilFailure = statementNumber;

@@ -56,10 +56,12 @@ export function createBrowserDatabase(
     };
   }
 
-  async function quarantineFile(): Promise<void> {
-    localStorage.setItem(`${STORAGE_KEY}.unreadable`, localStorage.getItem(STORAGE_KEY) ?? "");
+  async function quarantineFile(): Promise<() => void> {
+    const storedDatabase = localStorage.getItem(STORAGE_KEY) ?? "";
+    localStorage.setItem(`${STORAGE_KEY}.unreadable`, storedDatabase);
     localStorage.removeItem(STORAGE_KEY);
     isUnreadable = false;
+    return () => localStorage.setItem(STORAGE_KEY, storedDatabase);
   }
 
   return { openRepository, quarantineFile };

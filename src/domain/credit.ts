@@ -2,6 +2,12 @@ import { calculateWorkedMinutes, listSessionIntervals, type Interval } from "./s
 import { MINUTES_PER_DAY } from "./times";
 import type { CreditRules, DayEntry, WorkEntry } from "./types";
 
+const MAX_EARLY_ARRIVAL_MINUTES = 120;
+
+function moveIntervals(intervals: Interval[], minutes: number): Interval[] {
+  return intervals.map(({ start, end }) => ({ start: start + minutes, end: end + minutes }));
+}
+
 /** The intervals within each list must not overlap each other. */
 export function calculateOverlapMinutes(left: Interval[], right: Interval[]): number {
   let overlapMinutes = 0;
@@ -17,16 +23,19 @@ export function calculateOverlapMinutes(left: Interval[], right: Interval[]): nu
 /**
  * Returns the entry's sessions on the time axis of its scheduled shift. A trainee who arrives at
  * 00:10 for a 22:00–06:00 shift is logged on the shift's start date, so those times are a day later.
+ * One who arrives at 23:55 for a 00:00–08:00 shift has times that are a day earlier.
  */
 export function alignSessionsToSchedule(entry: WorkEntry): Interval[] {
   const sameDay = listSessionIntervals(entry);
-  if (!entry.scheduledShift.endsNextDay) return sameDay;
-
   const scheduled = listSessionIntervals(entry.scheduledShift);
-  const nextDay = sameDay.map(({ start, end }) => ({
-    start: start + MINUTES_PER_DAY,
-    end: end + MINUTES_PER_DAY,
-  }));
+  if (!entry.scheduledShift.endsNextDay) {
+    const minutesBeforeNextStart =
+      (scheduled[0]?.start ?? 0) + MINUTES_PER_DAY - (sameDay[0]?.start ?? 0);
+    const isEarlyArrival = entry.endsNextDay && minutesBeforeNextStart <= MAX_EARLY_ARRIVAL_MINUTES;
+    return isEarlyArrival ? moveIntervals(sameDay, -MINUTES_PER_DAY) : sameDay;
+  }
+
+  const nextDay = moveIntervals(sameDay, MINUTES_PER_DAY);
   return calculateOverlapMinutes(nextDay, scheduled) > calculateOverlapMinutes(sameDay, scheduled)
     ? nextDay
     : sameDay;

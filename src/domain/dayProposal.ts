@@ -1,8 +1,8 @@
 import { BLANK_SHIFT } from "./defaults";
-import { getAfternoonMiddle } from "./shift";
+import { getAfternoonMiddle, hasLunch } from "./shift";
 import { isValidShift } from "./shiftValidation";
 import { toMinutes } from "./times";
-import type { ClockTime, Shift, TimeFieldName, WorkEntry } from "./types";
+import type { ClockTime, RecordedShift, Shift, TimeFieldName } from "./types";
 
 /** A complete day that the user has yet to confirm. */
 export interface DayProposal {
@@ -28,7 +28,7 @@ function proposeFromThreeTaps(
   [first, middle, last]: [ClockTime, ClockTime, ClockTime],
   scheduled: Shift,
 ): DayProposal | null {
-  if (scheduled.amOut === null || scheduled.pmIn === null) return null;
+  if (!hasLunch(scheduled)) return null;
   const lunchMiddle = (toMinutes(scheduled.amOut) + toMinutes(scheduled.pmIn)) / 2;
   const isLunchOut = toMinutes(middle) <= lunchMiddle;
   return {
@@ -41,8 +41,8 @@ function proposeFromThreeTaps(
  * Proposes a complete day for a split entry whose lunch taps were missed: its last time is the
  * first one at or after the middle of the scheduled afternoon, and is not its `pmOut`.
  */
-export function proposeCompleteDay(entry: WorkEntry): DayProposal | null {
-  const { amIn, amOut, pmIn, pmOut, scheduledShift } = entry;
+export function proposeCompleteDay(recorded: RecordedShift): DayProposal | null {
+  const { amIn, amOut, pmIn, pmOut, scheduledShift } = recorded;
   const afternoonMiddle = getAfternoonMiddle(scheduledShift);
   if (afternoonMiddle === null || amIn === null || amOut === null || pmOut !== null) return null;
 

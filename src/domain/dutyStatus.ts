@@ -1,20 +1,15 @@
 import { countMinutesSinceLastTime, findActiveDate } from "./activeDate";
 import { findEntry } from "./entryLookup";
-import { isWorkday } from "./schedule";
 import { findNextTimeField, getAfternoonMiddle } from "./shift";
 import { toMinutes } from "./times";
-import type { LocalDate, LocalMoment, Logbook } from "./types";
+import type { LocalDate, LocalMoment, ScheduleData } from "./types";
 
-export type DutyStatus =
-  "notLogged" | "restDay" | "onDuty" | "atLunch" | "done" | "holiday" | "absent";
-
-type DutyData = Pick<Logbook, "entries" | "schedule">;
+export type DutyStatus = "notLogged" | "onDuty" | "atLunch" | "done" | "holiday" | "absent";
 
 /** Describes the day that `findActiveDate` returns. */
-export function getDutyStatus(data: DutyData, now: LocalMoment): DutyStatus {
-  const date = findActiveDate(data, now);
-  const entry = findEntry(data.entries, date);
-  if (!entry) return isWorkday(data.schedule, date) ? "notLogged" : "restDay";
+export function getDutyStatus(data: ScheduleData, now: LocalMoment): DutyStatus {
+  const entry = findEntry(data.entries, findActiveDate(data, now));
+  if (!entry) return "notLogged";
   if (entry.type !== "work") return entry.type;
 
   const nextField = findNextTimeField(entry);
@@ -26,13 +21,13 @@ export function getDutyStatus(data: DutyData, now: LocalMoment): DutyStatus {
 }
 
 /** Returns the date of the entry that is still being logged, if there is one. */
-export function findDateInProgress(data: DutyData, now: LocalMoment): LocalDate | null {
+export function findDateInProgress(data: ScheduleData, now: LocalMoment): LocalDate | null {
   const status = getDutyStatus(data, now);
   return status === "onDuty" || status === "atLunch" ? findActiveDate(data, now) : null;
 }
 
 /** Returns how long the open session has lasted, or 0 when the trainee is not on duty. */
-export function countOpenSessionMinutes(data: DutyData, now: LocalMoment): number {
+export function countOpenSessionMinutes(data: ScheduleData, now: LocalMoment): number {
   const entry = findEntry(data.entries, findActiveDate(data, now));
   if (entry?.type !== "work" || getDutyStatus(data, now) !== "onDuty") return 0;
   return Math.max(0, countMinutesSinceLastTime(entry, now));

@@ -1,7 +1,7 @@
 import { BLANK_SHIFT } from "./defaults";
-import { getScheduledShift } from "./schedule";
+import { getEntryScheduledShift, getScheduledShift } from "./schedule";
 import { calculateWorkedMinutes, extractShift } from "./shift";
-import type { DayEntry, EntryDraft, LocalDate, Schedule } from "./types";
+import type { DayEntry, EntryDraft, LocalDate, Schedule, ScheduleData } from "./types";
 
 /** The part of an entry that the app decides. */
 export type EntryMetadata = Pick<DayEntry, "id" | "scheduledShift" | "createdAt" | "updatedAt">;
@@ -52,4 +52,10 @@ export function createScheduledDraft(schedule: Schedule, date: LocalDate): Entry
 /** A future date may be Holiday or Absent only. */
 export function isFutureWork(draft: Pick<EntryDraft, "date" | "type">, today: LocalDate): boolean {
   return draft.type === "work" && draft.date > today;
+}
+
+/** Returns the entry that saving `draft` would give, for its hours. It has no ID or timestamps. */
+export function previewEntry(draft: EntryDraft, data: ScheduleData): DayEntry {
+  const scheduledShift = getEntryScheduledShift(data, draft.date);
+  return createEntry(draft, { scheduledShift, id: "", createdAt: "", updatedAt: "" });
 }

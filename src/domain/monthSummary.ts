@@ -2,7 +2,7 @@ import { getMonth, listDates, listMonthWeeks } from "./dates";
 import { findEntry, sliceEntries } from "./entryLookup";
 import { isWorkday } from "./schedule";
 import { calculateTotals } from "./totals";
-import type { DateRange, DayEntry, LocalDate, LocalMonth, Logbook } from "./types";
+import type { DateRange, DayEntry, LocalDate, LocalMonth, Logbook, ScheduleData } from "./types";
 
 interface SummaryDay {
   date: LocalDate;
@@ -42,7 +42,7 @@ export function groupEntriesByMonth(
 
 /** True for a scheduled workday that is over, has no entry, and follows the first entry. */
 export function isUnloggedWorkday(
-  { entries, schedule }: Pick<Logbook, "entries" | "schedule">,
+  { entries, schedule }: ScheduleData,
   date: LocalDate,
   activeDate: LocalDate,
 ): boolean {

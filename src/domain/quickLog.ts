@@ -3,7 +3,14 @@ import { addDays } from "./dates";
 import { BLANK_SHIFT } from "./defaults";
 import { createScheduledDraft, toEntryDraft } from "./entry";
 import { findEntry } from "./entryLookup";
-import { findNextTimeField, listRecordedTimes } from "./shift";
+import {
+  calculateWorkedMinutes,
+  findNextTimeField,
+  hasLunch,
+  isNearerToEnd,
+  isUnusuallyLong,
+  listRecordedTimes,
+} from "./shift";
 import { closeStraightShift } from "./straightShift";
 import type {
   ClockTime,
@@ -11,34 +18,35 @@ import type {
   EntryDraft,
   LocalDate,
   LocalMoment,
-  Logbook,
   Schedule,
+  ScheduleData,
   TimeFieldName,
   WorkEntry,
 } from "./types";
 
 const MIN_MINUTES_BETWEEN_TAPS = 2;
 
-type QuickLogData = Pick<Logbook, "entries" | "schedule">;
 export type RecordingAction = "timeIn" | "lunchOut" | "lunchIn" | "timeOut";
 
 export type QuickLogResult =
   | { type: "record"; action: RecordingAction; draft: EntryDraft }
   | { type: "tooSoon"; lastTime: ClockTime }
+  /** The tap looks like a time in, and would close a shift that began with a misplaced tap. */
+  | { type: "tooLong"; date: LocalDate; minutes: number }
   | { type: "complete"; date: LocalDate }
   | { type: "dayOff"; entry: DayOffEntry };
 
 function getRecordingAction(entry: WorkEntry, field: TimeFieldName): RecordingAction {
-  const hasLunch = entry.scheduledShift.amOut !== null && entry.scheduledShift.pmIn !== null;
-  if (field === "amOut") return hasLunch ? "lunchOut" : "timeOut";
-  if (field === "pmIn") return hasLunch ? "lunchIn" : "timeIn";
+  const isLunchScheduled = hasLunch(entry.scheduledShift);
+  if (field === "amOut") return isLunchScheduled ? "lunchOut" : "timeOut";
+  if (field === "pmIn") return isLunchScheduled ? "lunchIn" : "timeIn";
   return field === "amIn" ? "timeIn" : "timeOut";
 }
 
 function createFirstTapDraft(schedule: Schedule, date: LocalDate, time: ClockTime): EntryDraft {
   const draft = createScheduledDraft(schedule, date);
-  const { mode, amOut, pmIn } = draft.shift;
-  const lunchEnd = amOut !== null && pmIn !== null ? pmIn : (schedule.pmIn ?? pmIn);
+  const { mode, pmIn } = draft.shift;
+  const lunchEnd = hasLunch(draft.shift) ? pmIn : (schedule.pmIn ?? pmIn);
   const isAfterLunch = mode === "split" && lunchEnd !== null && time >= lunchEnd;
   return { ...draft, shift: { ...BLANK_SHIFT, mode, [isAfterLunch ? "pmIn" : "amIn"]: time } };
 }
@@ -52,6 +60,17 @@ function createLaterTapDraft(entry: WorkEntry, field: TimeFieldName, time: Clock
   return { ...draft, shift };
 }
 
+/** A half day is complete after its morning, unless the trainee returns after the usual lunch. */
+function findFieldToRecord(
+  schedule: Schedule,
+  entry: WorkEntry,
+  time: ClockTime,
+): TimeFieldName | null {
+  const field = findNextTimeField(entry);
+  const isHalfDayOver = field === "pmIn" && entry.scheduledShift.pmOut === null;
+  return isHalfDayOver && (schedule.pmIn === null || time < schedule.pmIn) ? null : field;
+}
+
 function rejectRepeatedTap(entry: WorkEntry, now: LocalMoment): QuickLogResult | null {
   const lastTime = listRecordedTimes(entry).at(-1);
   const isTooSoon = countMinutesSinceLastTime(entry, now) < MIN_MINUTES_BETWEEN_TAPS;
@@ -59,7 +78,7 @@ function rejectRepeatedTap(entry: WorkEntry, now: LocalMoment): QuickLogResult |
 }
 
 /** Decides what a tap at `now` does. A "record" result always carries a valid draft. */
-export function resolveQuickLogTap(data: QuickLogData, now: LocalMoment): QuickLogResult {
+export function resolveQuickLogTap(data: ScheduleData, now: LocalMoment): QuickLogResult {
   const date = findActiveDate(data, now);
   const entry = findEntry(data.entries, date);
 
@@ -72,26 +91,35 @@ export function resolveQuickLogTap(data: QuickLogData, now: LocalMoment): QuickL
   }
   if (entry.type !== "work") return { type: "dayOff", entry };
 
-  const field = findNextTimeField(entry);
+  const field = findFieldToRecord(data.schedule, entry, now.time);
   if (!field) return { type: "complete", date };
+  const rejection = rejectRepeatedTap(entry, now);
+  if (rejection) return rejection;
+
   const draft = createLaterTapDraft(entry, field, now.time);
-  return (
-    rejectRepeatedTap(entry, now) ?? {
-      type: "record",
-      action: getRecordingAction(entry, field),
-      draft,
-    }
-  );
+  const { mode, scheduledShift } = entry;
+  if (
+    mode === "straight" &&
+    isUnusuallyLong(draft.shift, scheduledShift) &&
+    !isNearerToEnd(scheduledShift, now.time)
+  ) {
+    return { type: "tooLong", date, minutes: calculateWorkedMinutes(draft.shift) };
+  }
+  return {
+    type: "record",
+    action: getRecordingAction(entry, field),
+    draft,
+  };
 }
 
 /** Names the next accepted tap, for the button. Null on a Holiday or Absent day. */
 export function getNextQuickLogAction(
-  data: QuickLogData,
+  data: ScheduleData,
   now: LocalMoment,
 ): RecordingAction | "viewDay" | null {
   const entry = findEntry(data.entries, findActiveDate(data, now));
   if (!entry) return "timeIn";
   if (entry.type !== "work") return null;
-  const field = findNextTimeField(entry);
+  const field = findFieldToRecord(data.schedule, entry, now.time);
   return field ? getRecordingAction(entry, field) : "viewDay";
 }

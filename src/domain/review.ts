@@ -1,33 +1,28 @@
-import { proposeCompleteDay, type DayProposal } from "./dayProposal";
-import {
-  extractShift,
-  getAfternoonMiddle,
-  listRecordedTimes,
-  listUnpairedBlankFields,
-} from "./shift";
-import { isValidShift } from "./shiftValidation";
-import { closeStraightShift } from "./straightShift";
+import { getAfternoonMiddle, hasLunch, listUnpairedBlankFields } from "./shift";
 import { toMinutes } from "./times";
-import type { DayEntry, LocalDate, Shift, TimeFieldName, WorkEntry } from "./types";
+import type { DayEntry, LocalDate, RecordedShift } from "./types";
 
 export type ReviewReason = "missingTimeOut" | "missingTimeIn" | "missingLunch";
 
-function isLunchMissing({ amIn, amOut, pmIn, scheduledShift }: WorkEntry): boolean {
-  if (pmIn !== null || amIn === null || amOut === null || scheduledShift.amOut === null)
-    return false;
-  const afternoonMiddle = getAfternoonMiddle(scheduledShift);
+function isLunchMissing({ amIn, amOut, pmIn, scheduledShift }: RecordedShift): boolean {
+  if (pmIn !== null || amIn === null || amOut === null || !hasLunch(scheduledShift)) return false;
   return (
-    afternoonMiddle !== null && amIn <= scheduledShift.amOut && toMinutes(amOut) >= afternoonMiddle
+    amIn <= scheduledShift.amOut &&
+    toMinutes(amOut) >= (getAfternoonMiddle(scheduledShift) ?? Infinity)
   );
+}
+
+/** Returns what is wrong with these times, if they are all that the day has. */
+export function findShiftProblem(shift: RecordedShift): ReviewReason | null {
+  const blankField = listUnpairedBlankFields(shift).at(-1);
+  if (blankField === "amOut" || blankField === "pmOut") return "missingTimeOut";
+  if (blankField) return "missingTimeIn";
+  return isLunchMissing(shift) ? "missingLunch" : null;
 }
 
 /** `activeDate` comes from `findActiveDate`: only an earlier entry is over, and can need review. */
 export function getReviewReason(entry: DayEntry, activeDate: LocalDate): ReviewReason | null {
-  if (entry.type !== "work" || entry.date >= activeDate) return null;
-  const blankField = listUnpairedBlankFields(entry).at(-1);
-  if (blankField === "amOut" || blankField === "pmOut") return "missingTimeOut";
-  if (blankField) return "missingTimeIn";
-  return isLunchMissing(entry) ? "missingLunch" : null;
+  return entry.type === "work" && entry.date < activeDate ? findShiftProblem(entry) : null;
 }
 
 export function listEntriesToReview(
@@ -40,31 +35,4 @@ export function listEntriesToReview(
     if (reason) reviews.push({ date: entry.date, reason });
   }
   return reviews;
-}
-
-function fillFromSchedule(entry: WorkEntry, blankFields: TimeFieldName[]): Shift {
-  const { scheduledShift } = entry;
-  const shift = extractShift(entry);
-  for (const field of blankFields) shift[field] = scheduledShift[field];
-
-  const timeOut = shift.pmOut ?? listRecordedTimes(scheduledShift).at(-1);
-  return shift.mode === "straight" && timeOut
-    ? closeStraightShift(shift, timeOut, scheduledShift)
-    : shift;
-}
-
-/** Completes an entry to review from its scheduled shift. Null if the scheduled times do not fit. */
-export function proposeReviewFix(entry: WorkEntry): DayProposal | null {
-  const completeDay = proposeCompleteDay(entry);
-  if (completeDay) return completeDay;
-
-  const suggestedFields = listUnpairedBlankFields(entry);
-  const shift = fillFromSchedule(entry, suggestedFields);
-  // A time in after the scheduled end would otherwise wrap into a shift of almost 24 hours.
-  const isUnscheduledWrap =
-    shift.endsNextDay && !entry.scheduledShift.endsNextDay && !entry.endsNextDay;
-  const isComplete = listUnpairedBlankFields(shift).length === 0;
-  return isComplete && isValidShift(shift) && !isUnscheduledWrap
-    ? { shift, suggestedFields }
-    : null;
 }

@@ -1,7 +1,7 @@
 import { getWeekday } from "./dates";
 import { findEntry } from "./entryLookup";
 import { extractShift } from "./shift";
-import type { DayEntry, LocalDate, Logbook, Schedule, Shift } from "./types";
+import type { DayEntry, LocalDate, Schedule, ScheduleData, Shift } from "./types";
 
 export function isWorkday(schedule: Schedule, date: LocalDate): boolean {
   return schedule.workdays.includes(getWeekday(date));
@@ -15,7 +15,7 @@ export function getScheduledShift(schedule: Schedule, date: LocalDate): Shift {
 
 /** Returns the `scheduledShift` that the entry on `date` has, or would get if it were created now. */
 export function getEntryScheduledShift(
-  { entries, schedule }: Pick<Logbook, "entries" | "schedule">,
+  { entries, schedule }: ScheduleData,
   date: LocalDate,
 ): Shift {
   return findEntry(entries, date)?.scheduledShift ?? getScheduledShift(schedule, date);

@@ -45,7 +45,7 @@ const shiftSchema = z.object({
   pmIn: clockTimeSchema.nullable(),
   pmOut: clockTimeSchema.nullable(),
   endsNextDay: z.boolean(),
-  breakMinutes: z.int().min(0).max(MINUTES_PER_DAY, "breakTooLong"),
+  breakMinutes: z.int().min(0),
 });
 
 export const scheduledShiftSchema = shiftSchema.superRefine((shift, context) =>

@@ -2,7 +2,7 @@ import { countDaysBetween, listDates } from "./dates";
 import { createScheduledDraft, isFutureWork } from "./entry";
 import { findEntry } from "./entryLookup";
 import { isWorkday } from "./schedule";
-import type { DateRange, EntryDraft, EntryType, LocalDate, Logbook } from "./types";
+import type { DateRange, EntryDraft, EntryType, LocalDate, ScheduleData } from "./types";
 
 const MAX_RANGE_DAY_COUNT = 366;
 
@@ -12,7 +12,7 @@ export function isRangeTooLong({ from, to }: DateRange): boolean {
 
 /** Returns a draft for each scheduled workday in `range` that has no entry and is not future work. */
 export function listSeveralDayDrafts(
-  { entries, schedule }: Pick<Logbook, "entries" | "schedule">,
+  { entries, schedule }: ScheduleData,
   { range, type, today }: { range: DateRange; type: EntryType; today: LocalDate },
 ): EntryDraft[] {
   if (isRangeTooLong(range)) return [];

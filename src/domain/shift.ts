@@ -1,4 +1,4 @@
-import { MINUTES_PER_DAY, toMinutes } from "./times";
+import { getClockDistance, MINUTES_PER_DAY, MINUTES_PER_HOUR, toMinutes } from "./times";
 import {
   TIME_FIELDS,
   type ClockTime,
@@ -6,6 +6,8 @@ import {
   type ShiftMode,
   type TimeFieldName,
 } from "./types";
+
+export const LONG_DAY_MINUTES = 14 * MINUTES_PER_HOUR;
 
 export interface SessionFields {
   name: "morning" | "afternoon" | "shift";
@@ -89,4 +91,24 @@ export function listTimeFields(mode: ShiftMode): TimeFieldName[] {
 export function findNextTimeField(shift: Shift): TimeFieldName | null {
   const fields = listTimeFields(shift.mode);
   return fields[fields.findLastIndex((field) => shift[field] !== null) + 1] ?? null;
+}
+
+export function hasLunch(shift: Shift): shift is Shift & { amOut: ClockTime; pmIn: ClockTime } {
+  return shift.amOut !== null && shift.pmIn !== null;
+}
+
+export function isSameShift(left: Shift, right: Shift): boolean {
+  return JSON.stringify(extractShift(left)) === JSON.stringify(extractShift(right));
+}
+
+/** True for a length that is more likely a missed tap or a wrong AM or PM than real work. */
+export function isUnusuallyLong(shift: Shift, scheduledShift: Shift): boolean {
+  const minutes = calculateWorkedMinutes(shift);
+  return minutes > LONG_DAY_MINUTES && minutes > 1.25 * calculateWorkedMinutes(scheduledShift);
+}
+
+/** True if `time` is nearer to the last time of a scheduled shift than to its first. */
+export function isNearerToEnd(scheduledShift: Shift, time: ClockTime): boolean {
+  const distances = listRecordedTimes(scheduledShift).map((other) => getClockDistance(time, other));
+  return (distances.at(-1) ?? 0) < (distances[0] ?? 0);
 }

@@ -1,5 +1,5 @@
 import { BLANK_SHIFT, DEFAULT_SCHEDULE } from "./defaults";
-import { extractShift } from "./shift";
+import { extractShift, hasLunch } from "./shift";
 import type { Shift } from "./types";
 
 function joinSessions({ amIn, amOut, pmIn, pmOut }: Shift): Shift {
@@ -11,10 +11,9 @@ function splitAtLunch(
   { amIn: timeIn, pmOut: timeOut, endsNextDay }: Shift,
   template: Shift,
 ): Shift {
-  const { amOut: lunchOut, pmIn: lunchIn } = template;
-  if (endsNextDay || timeIn === null || lunchOut === null || lunchIn === null) return template;
-  if (timeIn >= lunchOut) return { ...BLANK_SHIFT, pmIn: timeIn, pmOut: timeOut };
-  if (timeOut === null || timeOut <= lunchIn)
+  if (endsNextDay || timeIn === null || !hasLunch(template)) return template;
+  if (timeIn >= template.amOut) return { ...BLANK_SHIFT, pmIn: timeIn, pmOut: timeOut };
+  if (timeOut === null || timeOut <= template.pmIn)
     return { ...BLANK_SHIFT, amIn: timeIn, amOut: timeOut };
   return { ...template, amIn: timeIn, pmOut: timeOut };
 }
@@ -22,6 +21,9 @@ function splitAtLunch(
 /** Converts a shift to the other mode, keeping its first and last time where they fit. */
 export function toggleShiftMode(shift: Shift, scheduledShift: Shift): Shift {
   if (shift.mode === "split") return joinSessions(shift);
-  const hasScheduledLunch = scheduledShift.amOut !== null && scheduledShift.pmIn !== null;
-  return splitAtLunch(shift, extractShift(hasScheduledLunch ? scheduledShift : DEFAULT_SCHEDULE));
+
+  return splitAtLunch(
+    shift,
+    extractShift(hasLunch(scheduledShift) ? scheduledShift : DEFAULT_SCHEDULE),
+  );
 }

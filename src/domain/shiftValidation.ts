@@ -1,5 +1,6 @@
 import {
   getSessionInterval,
+  hasLunch,
   listRecordedTimes,
   listUnpairedBlankFields,
   SESSION_FIELDS,
@@ -27,7 +28,8 @@ function validateModeFields(shift: Shift): ShiftErrors {
 export function validateShift(shift: Shift): ShiftErrors {
   const errors: ShiftErrors = {};
   if (listRecordedTimes(shift).length === 0) errors.amIn = "shiftEmpty";
-  if (shift.amOut !== null && shift.pmIn !== null && shift.pmIn < shift.amOut) {
+  if (shift.breakMinutes >= MINUTES_PER_DAY) errors.breakMinutes = "breakTooLong";
+  if (hasLunch(shift) && shift.pmIn < shift.amOut) {
     errors.pmIn = "sessionsOverlap";
   }
   for (const session of SESSION_FIELDS[shift.mode]) {

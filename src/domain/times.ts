@@ -19,3 +19,17 @@ export function toClockTime(minutes: number): ClockTime {
 export function convertHoursToMinutes(hours: number): number {
   return Math.round(hours * MINUTES_PER_HOUR);
 }
+
+/** Returns the minutes between two times of day, the shorter way around the 24-hour clock. */
+export function getClockDistance(left: ClockTime, right: ClockTime): number {
+  const difference = Math.abs(toMinutes(left) - toMinutes(right));
+  return Math.min(difference, MINUTES_PER_DAY - difference);
+}
+
+/** Returns `time` in AM or in PM, whichever is nearer to `reference`. A tie keeps `time`. */
+export function toNearestHalfOfDay(time: ClockTime, reference: ClockTime): ClockTime {
+  const oppositeTime = toClockTime(toMinutes(time) + MINUTES_PER_DAY / 2);
+  return getClockDistance(oppositeTime, reference) < getClockDistance(time, reference)
+    ? oppositeTime
+    : time;
+}

@@ -86,6 +86,11 @@ interface EntryRecord {
   updatedAt: Timestamp;
 }
 
+/** The times of a work day, with the shift that they are measured against. */
+export interface RecordedShift extends Shift {
+  scheduledShift: Shift;
+}
+
 export interface WorkEntry extends EntryRecord, Shift {
   type: "work";
 }
@@ -153,3 +158,6 @@ export interface Logbook {
   /** In the order of `compareNotes`: newest first. */
   notes: readonly Note[];
 }
+
+/** What the rules about dates and shifts need of a logbook. */
+export type ScheduleData = Pick<Logbook, "entries" | "schedule">;

@@ -1,14 +1,12 @@
 import { addDays, countDaysBetween, DAYS_PER_WEEK, getWeekday } from "./dates";
 import { sliceEntries } from "./entryLookup";
-import type { DateRange, LocalDate, Logbook } from "./types";
+import type { DateRange, LocalDate, ScheduleData } from "./types";
 
 // A free workday is a scheduled workday that has no entry, such as a Holiday. These functions step
 // through day offsets and not dates, because a range can be years long.
 
-type WorkdayData = Pick<Logbook, "entries" | "schedule">;
-
 function listFreeWorkdayOffsets(
-  { entries, schedule }: WorkdayData,
+  { entries, schedule }: ScheduleData,
   range: DateRange,
   maxCount: number,
 ): number[] {
@@ -27,13 +25,13 @@ function listFreeWorkdayOffsets(
   return offsets;
 }
 
-export function countFreeWorkdays(data: WorkdayData, range: DateRange): number {
+export function countFreeWorkdays(data: ScheduleData, range: DateRange): number {
   return listFreeWorkdayOffsets(data, range, Infinity).length;
 }
 
 /** Returns the `ordinal`-th free workday in `range`, counting from 1, or null if there are fewer. */
 export function findFreeWorkday(
-  data: WorkdayData,
+  data: ScheduleData,
   range: DateRange,
   ordinal: number,
 ): LocalDate | null {

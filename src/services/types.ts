@@ -14,8 +14,11 @@ export interface Repository {
 export interface DatabaseFile {
   /** Opens or creates the database and applies pending migrations. May be called again to retry. */
   openRepository(): Promise<Repository>;
-  /** Renames an unreadable database, so that `openRepository` creates a new one. Deletes nothing. */
-  quarantineFile(): Promise<void>;
+  /**
+   * Renames an unreadable database, so that `openRepository` creates a new one. Resolves to a
+   * function that discards the new database and renames the old one back.
+   */
+  quarantineFile(): Promise<() => void>;
 }
 
 export interface Clock {

@@ -9,12 +9,17 @@ export async function readPdfSheets(base64: string) {
     const sheet = await pdf.getPage(pageNumber);
     const { width, height } = sheet.getViewport({ scale: 1 });
     const items = (await sheet.getTextContent()).items.filter((item) => "str" in item);
-    const text = items.map(({ str }) => str.normalize("NFKC")).join(" ").replace(/\s+/g, " ");
+    const text = items
+      .map(({ str }) => str.normalize("NFKC"))
+      .join(" ")
+      .replace(/\s+/g, " ");
     // PDF.js invents the blank items, and their widths are not those of anything drawn.
-    const margins = items.filter(({ str }) => str.trim()).map((item) => {
-      const [x, y] = item.transform.slice(4);
-      return Math.min(x, y, width - x - item.width, height - y - item.height);
-    });
+    const margins = items
+      .filter(({ str }) => str.trim())
+      .map((item) => {
+        const [x, y] = item.transform.slice(4);
+        return Math.min(x, y, width - x - item.width, height - y - item.height);
+      });
     sheets.push({ text, width, height, margin: Math.min(...margins) });
   }
   return sheets;

@@ -234,6 +234,37 @@ describe("the recovery screen", () => {
     expect(services.database.quarantinedFiles).toHaveLength(1);
   });
 
+  it("puts the old database back when a restore fails", async () => {
+    const services = await renderApp({
+      logbook: LOGBOOK,
+      configureServices: ({ database }) => database.failStatement(1),
+    });
+    await chooseBackupFile(services, OTHER_BACKUP_TEXT);
+    services.database.failStatement(1);
+    await pressControl("Restore");
+    await pressControl("OK");
+
+    await pressControl("Retry");
+
+    expectRing(8);
+  });
+
+  it("keeps the last daily snapshot out of the daily rotation on Start over", async () => {
+    const { fileStore } = await renderApp({
+      async configureServices(services) {
+        await takeSnapshot(services, LOGBOOK, "daily");
+        services.database.failStatement(1);
+      },
+    });
+
+    await pressControl("Start over");
+    await pressControl("Start over");
+
+    expect(await listSnapshots(fileStore)).toContainEqual(
+      expect.objectContaining({ reason: "recovery" }),
+    );
+  });
+
   it("replaces the app when a stored setting is invalid", async () => {
     await renderApp({
       configureServices: ({ database }) =>

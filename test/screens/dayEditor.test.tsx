@@ -57,6 +57,38 @@ describe("the Day Editor", () => {
     expect(getControl("Afternoon time in, 12:40 PM")).toBeVisible();
   });
 
+  it("carries an edited time into the other mode", async () => {
+    await renderApp({ route: EDITOR_ROUTE });
+    await pressControl("Straight", "radio");
+    await pressControl("Split", "radio");
+
+    await enterTime("Afternoon time out", "15:00");
+    await pressControl("Straight", "radio");
+
+    expect(getControl("Shift time out, 3:00 PM")).toBeVisible();
+  });
+
+  it("keeps an edited time when the scheduled time out is filled in", async () => {
+    await renderApp({
+      logbook: buildLogbook({ entries: [buildWorkEntry({ pmOut: null })] }),
+      now: "2027-01-12T07:00",
+      route: EDITOR_ROUTE,
+    });
+    await enterTime("Morning time in", "09:30");
+
+    await pressControl("Fill in");
+
+    expect(screen.getByLabelText("Total: 6h 30m")).toBeVisible();
+  });
+
+  it("warns of an unusually long day", async () => {
+    await renderApp({ route: EDITOR_ROUTE });
+
+    await enterTime("Afternoon time out", "23:30");
+
+    expect(screen.getByText("That's 14h 30m in one day")).toBeVisible();
+  });
+
   it("names the limit as soon as the remark is too long", async () => {
     await renderApp({ route: EDITOR_ROUTE });
 
@@ -139,4 +171,13 @@ it("five weeks of history take seven taps and give 184 hours", async () => {
 
   expectRing(184);
   expect(screen.getByLabelText("23 days")).toBeVisible();
+});
+
+it("Undo removes every day that was logged at once", async () => {
+  await renderApp({ route: "/several-days" });
+  await pressControl("Save");
+
+  await pressControl("Undo");
+
+  expectRing(0);
 });

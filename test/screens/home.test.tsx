@@ -1,4 +1,4 @@
-import { act, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 import { useCalendars } from "expo-localization";
 
 import {
@@ -45,6 +45,14 @@ describe("Quick Log", () => {
     expect(screen.getByText("You already logged 7:58 AM")).toBeOnTheScreen();
   });
 
+  it("still offers Undo after a double tap", async () => {
+    await renderApp();
+
+    await pressQuickLogAt("2027-01-11T07:58", "2027-01-11T07:58");
+
+    expect(getControl("Undo")).toBeOnTheScreen();
+  });
+
   it("names the break that it takes off", async () => {
     await renderApp({
       logbook: buildLogbook({
@@ -87,6 +95,28 @@ describe("Quick Log", () => {
 });
 
 describe('"Done for today?" after taps at 08:00 and 17:00', () => {
+  it("closes on Undo", async () => {
+    await renderApp();
+    await pressQuickLogAt("2027-01-11T08:00", "2027-01-11T17:00");
+
+    await pressControl("Undo");
+
+    expect(getControl("Today, On duty · 9h")).toBeVisible();
+  });
+
+  it("ignores the second press of a double tap", async () => {
+    const { database } = await renderApp({
+      logbook: tapQuickLog(buildLogbook(), ["08:00"]),
+      now: "2027-01-11T17:00",
+    });
+    fireEvent.press(getControl("Quick Log"));
+    await act(() => jest.advanceTimersByTimeAsync(300));
+
+    await pressControl("Save this day");
+
+    expect(database.readSavedLogbook().entries).toMatchObject([{ pmIn: null }]);
+  });
+
   it.each([
     ["Save this day", { mode: "split", amOut: "12:00", pmIn: "13:00", minutes: 480 }],
     ["I took no break", { mode: "straight", pmOut: "17:00", minutes: 540 }],
@@ -131,6 +161,17 @@ describe("the today card", () => {
     await renderApp({ logbook, now: "2027-01-12T02:00" });
 
     expect(getControl("Last night's shift, On duty · 4h")).toBeVisible();
+  });
+
+  it("logs the night that has just ended", async () => {
+    const { database } = await renderApp({
+      logbook: buildLogbook({ schedule: NIGHT_SCHEDULE }),
+      now: "2027-01-12T06:05",
+    });
+
+    await pressControl("Log usual day");
+
+    expect(database.readSavedLogbook().entries).toMatchObject([{ date: "2027-01-11" }]);
   });
 
   it("follows the phone's 24-hour setting", async () => {

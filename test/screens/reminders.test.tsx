@@ -6,7 +6,7 @@ import { serializeBackup } from "@/src/domain/backup/backupFormat";
 import { buildLogbook, buildWorkEntry } from "../builders";
 import { stagePickedFile, type TestServices } from "../createTestServices";
 import { renderApp } from "../renderApp";
-import { enterTime, flushUpdates, pressControl, setAppState } from "../userActions";
+import { enterTime, expectRing, flushUpdates, pressControl, setAppState } from "../userActions";
 
 const MORNING = "2027-01-11T09:00";
 const EMPTY_LOGBOOK = buildLogbook({ settings: { reminderOn: true } });
@@ -129,4 +129,17 @@ it("a scheduler failure is shown and does not fail the save", async () => {
 
   expect(screen.getByText("Couldn't set your reminders")).toBeOnTheScreen();
   expect(database.readSavedLogbook().entries).toHaveLength(1);
+});
+
+it("a pressed notification takes the place of an open sheet", async () => {
+  const { notificationScheduler } = await renderApp({
+    logbook: LOGGED_TODAY,
+    route: "/day/2027-01-11",
+  });
+  act(() => notificationScheduler.pressNotification("2027-01-08"));
+  await flushUpdates();
+
+  await pressControl("Close");
+
+  expectRing(8);
 });

@@ -136,3 +136,13 @@ it("a deadline set in Profile shows the needed hours on Stats", async () => {
 
   expect(getControl("To meet Jan 29, 9.0 h, a day, for 10 days")).toBeVisible();
 });
+
+it("a section with an invalid field cannot be collapsed", async () => {
+  await renderApp({ route: "/profile" });
+  await pressControl("Earlier hours and deadline");
+  await enterText("Hours completed earlier", "1.200");
+
+  await pressControl("Earlier hours and deadline");
+
+  expect(screen.getByText(/^Enter 0 to 10,000 hours/)).toBeVisible();
+});

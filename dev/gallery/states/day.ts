@@ -1,3 +1,5 @@
+import type { Page } from "@playwright/test";
+
 import { pressControl } from "../../openApp";
 import { pressControls, type GalleryState } from "../galleryState";
 
@@ -5,6 +7,13 @@ const NEW_DAY = { route: "/day/2027-03-17/edit", options: { sample: "empty" } } 
 const SEVERAL_DAYS = { route: "/several-days", options: { sample: "empty" } } as const;
 
 const openReducedDay = pressControls(["Scheduled hours only", "radio"], "Save", "Monday, March 15");
+
+async function enterLateTimeOut(page: Page): Promise<void> {
+  await pressControls("Afternoon time out", "Type the time")(page);
+  await page.getByLabel("Hour", { exact: true }).fill("11");
+  await page.getByLabel("Minute").fill("30");
+  await pressControl(page, "OK");
+}
 
 export const DAY_STATES: GalleryState[] = [
   { name: "editor-split", ...NEW_DAY },
@@ -28,6 +37,7 @@ export const DAY_STATES: GalleryState[] = [
     prepare: pressControls(["Absent", "radio"]),
   },
   { name: "editor-discard", ...NEW_DAY, prepare: pressControls(["Absent", "radio"], "Close") },
+  { name: "editor-unusually-long", ...NEW_DAY, prepare: enterLateTimeOut },
   { name: "editor-future", route: "/day/2027-03-25/edit" },
   {
     name: "editor-fix-offered",

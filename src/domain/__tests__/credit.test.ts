@@ -55,6 +55,16 @@ describe("calculateCreditedMinutes", () => {
       350,
     ],
     [
+      "an arrival before midnight for a midnight start",
+      {
+        ...buildStraightShift("23:55", "08:00", { endsNextDay: true }),
+        scheduledShift: buildStraightShift("00:00", "08:00"),
+      },
+      SCHEDULED_ONLY,
+      485,
+      480,
+    ],
+    [
       "no skipped break beyond the scheduled minutes",
       {
         ...buildStraightShift("08:00", "17:00"),

@@ -5,7 +5,7 @@ import { countOpenSessionMinutes, getDutyStatus } from "../dutyStatus";
 
 it.each([
   [[], "07:00", "notLogged"],
-  [[], "01-16 07:00", "restDay"],
+
   [["08:00"], "09:00", "onDuty"],
   [["08:00", "12:00"], "14:59", "atLunch"],
   [["08:00", "12:00"], "15:00", "done"],

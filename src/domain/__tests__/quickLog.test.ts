@@ -6,6 +6,7 @@ import {
   buildLogbook,
   buildStraightShift,
   NIGHT_SCHEDULE,
+  NIGHT_SHIFT,
   SPLIT_SHIFT,
 } from "@/test/builders";
 import { parseMoment, tapQuickLog } from "@/test/tapQuickLog";
@@ -13,6 +14,7 @@ import { parseMoment, tapQuickLog } from "@/test/tapQuickLog";
 import { toEntryDraft } from "../entry";
 import { getNextQuickLogAction, resolveQuickLogTap } from "../quickLog";
 import { entryDraftSchema } from "../schemas";
+import { toClockTime } from "../times";
 
 const SPLIT_LOGBOOK = buildLogbook();
 const NIGHT_LOGBOOK = buildLogbook({ schedule: NIGHT_SCHEDULE });
@@ -76,6 +78,12 @@ describe("on a split schedule", () => {
     ]);
   });
 
+  it("starts no afternoon right after a half day", () => {
+    expect(tapQuickLog(HALF_DAY_LOGBOOK, ["08:00", "12:00", "12:05"]).entries).toMatchObject([
+      { pmIn: null },
+    ]);
+  });
+
   it("uses the usual pmIn as the threshold on a half day", () => {
     expect(tapQuickLog(HALF_DAY_LOGBOOK, ["13:10"]).entries).toMatchObject([
       { amIn: null, pmIn: "13:10" },
@@ -108,6 +116,24 @@ describe("on a 22:00–06:00 schedule", () => {
     ]);
   });
 
+  it("does not close a shift that began with last night's time out", () => {
+    const logbook = tapQuickLog(NIGHT_LOGBOOK, ["01-12 06:02"]);
+
+    expect(resolveQuickLogTap(logbook, parseMoment("01-12 22:00"))).toEqual({
+      type: "tooLong",
+      date: "2027-01-12",
+      minutes: 958,
+    });
+  });
+
+  it("closes one weekday's night shift on a rest day, whatever the usual start", () => {
+    const schedule = { ...buildStraightShift("06:00", "14:00"), weekdayShifts: { 5: NIGHT_SHIFT } };
+
+    expect(
+      tapQuickLog(buildLogbook({ schedule }), ["01-15 22:00", "01-16 06:00"]).entries,
+    ).toMatchObject([{ minutes: 480 }]);
+  });
+
   it("logs no late time in on a rest day", () => {
     expect(tapQuickLog(NIGHT_LOGBOOK, ["00:10"]).entries).toMatchObject([{ date: "2027-01-11" }]);
   });
@@ -136,6 +162,55 @@ describe("on a straight 08:00–17:00 schedule with a break", () => {
   ])("a time out at %s takes off %i minutes", (timeOut, breakMinutes) => {
     expect(tapQuickLog(logbook, ["08:00", timeOut]).entries).toMatchObject([{ breakMinutes }]);
   });
+});
+
+describe("on a straight schedule that ends the same day", () => {
+  it.each([
+    [
+      "closes overtime past midnight",
+      buildStraightShift("15:00", "23:00"),
+      ["15:00", "01-12 00:10"],
+      [550],
+    ],
+    [
+      "closes an early arrival for a midnight start",
+      buildStraightShift("00:00", "08:00"),
+      ["23:55", "01-12 08:00"],
+      [485],
+    ],
+    [
+      "leaves a forgotten time out open",
+      buildStraightShift("08:00", "17:00"),
+      ["19:00", "01-12 07:55"],
+      [0, 0],
+    ],
+  ])("%s", (_, schedule, taps, expectedMinutes) => {
+    const { entries } = tapQuickLog(buildLogbook({ schedule }), taps);
+
+    expect(entries.map(({ minutes }) => minutes)).toEqual(expectedMinutes);
+  });
+});
+
+it("taps within ten minutes of any 8-hour straight shift give one entry with the time between them", () => {
+  const offsetArbitrary = fc.integer({ min: -10, max: 10 });
+  const toTap = (minutes: number) =>
+    `01-${11 + Math.floor(minutes / 1440)} ${toClockTime(minutes)}`;
+  fc.assert(
+    fc.property(fc.nat(23), offsetArbitrary, offsetArbitrary, (hour, inOffset, outOffset) => {
+      const start = 1440 + hour * 60;
+      const schedule = buildStraightShift(toClockTime(start), toClockTime(start + 480), {
+        endsNextDay: hour >= 16,
+      });
+
+      const { entries } = tapQuickLog(buildLogbook({ schedule }), [
+        toTap(start + inOffset),
+        toTap(start + 480 + outOffset),
+      ]);
+
+      expect(entries).toMatchObject([{ minutes: 480 + outOffset - inOffset }]);
+    }),
+    { numRuns: 2000 },
+  );
 });
 
 describe("getNextQuickLogAction", () => {

@@ -9,7 +9,8 @@ import {
 import { parseMoment, tapQuickLog } from "@/test/tapQuickLog";
 
 import { findActiveDate } from "../activeDate";
-import { getReviewReason, listEntriesToReview, proposeReviewFix } from "../review";
+import { getReviewReason, listEntriesToReview } from "../review";
+import { proposeReviewFix } from "../reviewFix";
 
 const MORNING_ONLY = { pmIn: null, pmOut: null };
 
@@ -55,6 +56,22 @@ describe("proposeReviewFix", () => {
       shift: SPLIT_SHIFT,
       suggestedFields: ["pmOut"],
     });
+  });
+
+  it.each([
+    ["only a time in", { amOut: null, pmIn: null, pmOut: null }, ["amOut", "pmIn", "pmOut"]],
+    ["a stray tap at 15:10", { amOut: "15:10", pmIn: "17:00", pmOut: null }, ["amOut", "pmIn"]],
+  ])("suggests the rest of a day that has %s", (_, fields, suggestedFields) => {
+    expect(proposeReviewFix(buildWorkEntry(fields))).toMatchObject({
+      shift: SPLIT_SHIFT,
+      suggestedFields,
+    });
+  });
+
+  it("suggests no shift of almost 24 hours on a night schedule", () => {
+    expect(
+      proposeReviewFix({ ...buildStraightShift("06:02", null), scheduledShift: NIGHT_SHIFT }),
+    ).toBeNull();
   });
 
   it("ends an open night shift on the next day", () => {

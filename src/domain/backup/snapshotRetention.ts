@@ -1,6 +1,6 @@
 import { toLocalMoment } from "../dates";
 
-const SNAPSHOT_REASONS = ["daily", "restore", "reset", "import", "schedule"] as const;
+const SNAPSHOT_REASONS = ["daily", "restore", "reset", "import", "schedule", "recovery"] as const;
 const DAILY_SNAPSHOT_COUNT = 7;
 const SAFETY_SNAPSHOT_COUNT = 3;
 
@@ -23,7 +23,7 @@ export function parseSnapshotFileName(fileName: string): SnapshotLabel | null {
   return reason ? { reason, takenAt: new Date(Number(epochMs)) } : null;
 }
 
-/** Keeps the first daily snapshot of each of seven dates, and three others. Pass the newest first. */
+/** Keeps the latest daily snapshot of seven dates, and three others. Pass the newest first. */
 export function listExpiredSnapshots<Snapshot extends SnapshotLabel>(
   snapshots: Snapshot[],
 ): Snapshot[] {

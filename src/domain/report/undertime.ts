@@ -1,5 +1,5 @@
 import { alignSessionsToSchedule, calculateOverlapMinutes } from "../credit";
-import { proposeReviewFix } from "../review";
+import { proposeReviewFix } from "../reviewFix";
 import {
   calculateWorkedMinutes,
   listSessionIntervals,

@@ -10,10 +10,27 @@ const DATABASE_NAME = "sanay.db";
 /** The database itself, then the side files that SQLite finds by appending to its name. */
 const FILE_SUFFIXES = ["", "-journal", "-wal", "-shm"];
 
+function forEachDatabaseFile(
+  databaseName: string,
+  visitFile: (file: File, suffix: string) => void,
+): void {
+  for (const suffix of FILE_SUFFIXES) {
+    // defaultDatabaseDirectory is a path, and File takes a URI.
+    const file = new File(`file://${defaultDatabaseDirectory}`, databaseName + suffix);
+    if (file.exists) visitFile(file, suffix);
+  }
+}
+
 /** Sets no pragma: with SQLite's default rollback journal, a commit is on disk when it returns. */
 export function createDatabaseFile(): DatabaseFile {
   // expo-sqlite counts the opens of a file, and closes it only after as many closes.
   let connection: SQLiteDatabase | null = null;
+
+  function closeConnection(): void {
+    const openConnection = connection;
+    connection = null;
+    openConnection?.closeSync();
+  }
 
   return {
     async openRepository() {
@@ -22,16 +39,15 @@ export function createDatabaseFile(): DatabaseFile {
     },
 
     async quarantineFile() {
-      const openConnection = connection;
-      connection = null;
-      openConnection?.closeSync();
-
       const quarantineName = `unreadable-${randomUUID()}.db`;
-      for (const suffix of FILE_SUFFIXES) {
-        // defaultDatabaseDirectory is a path, and File takes a URI.
-        const file = new File(`file://${defaultDatabaseDirectory}`, DATABASE_NAME + suffix);
-        if (file.exists) file.rename(quarantineName + suffix);
-      }
+      closeConnection();
+      forEachDatabaseFile(DATABASE_NAME, (file, suffix) => file.rename(quarantineName + suffix));
+
+      return function revertQuarantine() {
+        closeConnection();
+        forEachDatabaseFile(DATABASE_NAME, (file) => file.delete());
+        forEachDatabaseFile(quarantineName, (file, suffix) => file.rename(DATABASE_NAME + suffix));
+      };
     },
   };
 }

@@ -32,7 +32,7 @@ export function AppText({
   return (
     <Text
       maxFontSizeMultiplier={hasScaleCap ? CAPPED_FONT_SCALE : MAX_FONT_SCALE}
-      testID={hasScaleCap ? "scale-capped-text" : undefined}
+
       style={[
         variantStyles[variant],
         { color: palette[color], textAlign: align },

@@ -8,8 +8,10 @@ import { MIN_TOUCH_TARGET, RADIUS, SPACE } from "../theme/tokens";
 
 interface ExpandableSectionProps {
   title: string;
-  /** True when a field inside has a value or an error. The section then opens by itself. */
+  /** True when a field inside has a value. The section then opens by itself. */
   isInUse?: boolean;
+  /** Holds the section open. */
+  hasError?: boolean;
   children: ReactNode;
 }
 
@@ -17,11 +19,12 @@ interface ExpandableSectionProps {
 export function ExpandableSection({
   title,
   isInUse = false,
+  hasError = false,
   children,
 }: ExpandableSectionProps): ReactNode {
   const [userChoice, setUserChoice] = useState<boolean | null>(null);
   // Latches, so that clearing the last value does not hide the field that is being edited.
-  if (isInUse && userChoice === null) setUserChoice(true);
+  if ((isInUse && userChoice === null) || (hasError && !userChoice)) setUserChoice(true);
   const isExpanded = userChoice ?? false;
 
   return (

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { SESSION_FIELDS } from "@/src/domain/shift";
+import { isSameShift, SESSION_FIELDS } from "@/src/domain/shift";
 import { toggleShiftMode } from "@/src/domain/shiftMode";
 import { SHIFT_MODES, type Shift } from "@/src/domain/types";
 
@@ -13,13 +13,14 @@ import { StraightShiftOptions } from "./StraightShiftOptions";
 export function ShiftFields(props: ShiftInputProps): ReactNode {
   const { shift, scheduledShift, errors, onChange } = props;
   const { t } = useTranslation();
-  // Switching back restores that mode's times, so that trying the other mode loses nothing.
-  const [shiftInOtherMode, setShiftInOtherMode] = useState<Shift | null>(null);
+  // Switching straight back restores the times, so that trying the other mode loses nothing.
+  const [lastSwitch, setLastSwitch] = useState<{ from: Shift; to: Shift } | null>(null);
 
   function handleToggleMode(): void {
-    const canRestore = shiftInOtherMode !== null && shiftInOtherMode.mode !== shift.mode;
-    onChange(canRestore ? shiftInOtherMode : toggleShiftMode(shift, scheduledShift));
-    setShiftInOtherMode(shift);
+    const isUnedited = lastSwitch !== null && isSameShift(lastSwitch.to, shift);
+    const nextShift = isUnedited ? lastSwitch.from : toggleShiftMode(shift, scheduledShift);
+    setLastSwitch({ from: shift, to: nextShift });
+    onChange(nextShift);
   }
 
   return (

@@ -23,6 +23,7 @@ export function StraightShiftOptions({
   return (
     <ExpandableSection
       title={t("shift.moreOptions")}
+      hasError={errors.breakMinutes !== undefined}
       isInUse={shift.endsNextDay || shift.breakMinutes > 0}
     >
       <MenuSection>

@@ -73,8 +73,7 @@ const useStyles = createStylesHook((palette) => ({
     alignSelf: "stretch",
     minWidth: 0,
     padding: SPACE.md,
-    outlineStyle: "solid",
-    outlineWidth: 0,
+
     fontFamily: FONTS.regular,
     fontSize: TYPE_SCALE.body,
     color: palette.foreground,

@@ -1,8 +1,6 @@
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { TimePicker } from "react-native-paper-dates";
 
-import { MINUTES_PER_HOUR, toClockTime, toMinutes } from "@/src/domain/times";
 import type { ClockTime } from "@/src/domain/types";
 
 import { ActionButton } from "../atoms/ActionButton";
@@ -10,9 +8,8 @@ import { ButtonRow } from "../atoms/ButtonRow";
 import { IconButton } from "../atoms/IconButton";
 import { useFormatter } from "../providers/LocaleProvider";
 import { AppDialog } from "./AppDialog";
+import { ClockDial } from "./ClockDial";
 import { TypedTimeFields } from "./TypedTimeFields";
-
-const DIAL_FONT_SIZE = 44;
 
 interface TimePickerDialogProps {
   title: string;
@@ -37,8 +34,6 @@ export function TimePickerDialog({
   // Null while the typed text is not a time.
   const [time, setTime] = useState<ClockTime | null>(initialTime);
   const [isTyping, setIsTyping] = useState(false);
-  const [dialUnit, setDialUnit] = useState<"hours" | "minutes">("hours");
-  const dialMinutes = toMinutes(time ?? initialTime);
 
   function handleToggleInput(): void {
     setTime(time ?? initialTime);
@@ -82,19 +77,7 @@ export function TimePickerDialog({
           onSubmit={handleConfirm}
         />
       ) : (
-        <TimePicker
-          inputType="picker"
-          use24HourClock={uses24HourClock}
-          inputFontSize={DIAL_FONT_SIZE}
-          hours={Math.floor(dialMinutes / MINUTES_PER_HOUR)}
-          minutes={dialMinutes % MINUTES_PER_HOUR}
-          focused={dialUnit}
-          onFocusInput={setDialUnit}
-          onChange={({ hours, minutes, focused }) => {
-            setTime(toClockTime(hours * MINUTES_PER_HOUR + minutes));
-            if (focused) setDialUnit(focused);
-          }}
-        />
+        <ClockDial time={time ?? initialTime} onChange={setTime} />
       )}
     </AppDialog>
   );

@@ -17,6 +17,8 @@ import type { Undo } from "../store/types";
 interface Feedback {
   /** Shows a snackbar. */
   showMessage: (text: string) => void;
+  /** Like `showMessage`, but keeps the Undo of the snackbar that it replaces. */
+  updateMessage: (text: string) => void;
   hideMessage: () => void;
   setMessageEdge: (edge: MessageEdge) => void;
   /** Confirms a write with a haptic and a snackbar, which offers `undo` if it is given. */
@@ -41,6 +43,10 @@ export function FeedbackProvider({ children }: FeedbackProviderProps): ReactNode
 
   function showMessage(text: string, onUndo?: () => void): void {
     setMessage((previous) => ({ id: (previous?.id ?? 0) + 1, text, onUndo }));
+  }
+
+  function updateMessage(text: string): void {
+    setMessage((previous) => ({ ...previous, id: (previous?.id ?? 0) + 1, text }));
   }
 
   function hideMessage(): void {
@@ -76,7 +82,15 @@ export function FeedbackProvider({ children }: FeedbackProviderProps): ReactNode
 
   return (
     <FeedbackContext
-      value={{ showMessage, hideMessage, setMessageEdge, showSuccess, showError, trySave }}
+      value={{
+        showMessage,
+        updateMessage,
+        hideMessage,
+        setMessageEdge,
+        showSuccess,
+        showError,
+        trySave,
+      }}
     >
       {/* Sheets and dialogs render in this host: inside the context, and above the snackbar. */}
       <OverlayHost>

@@ -14,6 +14,7 @@ import { useFeedback } from "@/src/shared/providers/FeedbackProvider";
 import { useServices } from "@/src/shared/providers/useServices";
 
 import { RestoreSources } from "../components/RestoreSources";
+import { replaceUnreadableDatabase } from "../services/replaceUnreadableDatabase";
 
 interface RecoveryScreenProps {
   error: unknown;
@@ -25,21 +26,19 @@ interface RecoveryScreenProps {
 /** Replaces the app when its database cannot be opened, migrated or read. */
 export function RecoveryScreen({ error, attemptCount, onRetry }: RecoveryScreenProps): ReactNode {
   const { t } = useTranslation();
-  const { database } = useServices();
+  const services = useServices();
   const { showError } = useFeedback();
   const { isBusy, runTask } = useAsyncTask();
   const [isConfirmingStartOver, setIsConfirmingStartOver] = useState(false);
 
   async function handleRestore(logbook: Logbook): Promise<void> {
-    await database.quarantineFile();
-    const repository = await database.openRepository();
-    repository.replaceLogbook(logbook);
+    await replaceUnreadableDatabase(services, logbook);
     onRetry();
   }
 
   function handleStartOver(): void {
     runTask(
-      () => database.quarantineFile().then(onRetry),
+      () => replaceUnreadableDatabase(services, null).then(onRetry),
       (cause) =>
         showError({
           title: t("backup.recovery.startOverFailed"),

@@ -5,7 +5,8 @@ import { useTranslation } from "react-i18next";
 import { isFutureWork } from "@/src/domain/entry";
 import { findEntry } from "@/src/domain/entryLookup";
 import { formatDuration } from "@/src/domain/formatFigures";
-import { getReviewReason, proposeReviewFix } from "@/src/domain/review";
+import { getReviewReason } from "@/src/domain/review";
+import { proposeReviewFix } from "@/src/domain/reviewFix";
 import { getEntryScheduledShift } from "@/src/domain/schedule";
 import { entryDraftSchema } from "@/src/domain/schemas";
 import type { EntryDraft, LocalDate } from "@/src/domain/types";
@@ -50,14 +51,13 @@ export function DayEditor({ date, startsWithFix }: DayEditorProps): ReactNode {
   const { showSuccess } = useFeedback();
 
   const [savedEntry] = useState(() => findEntry(logbook.entries, date));
-  const fix =
-    savedEntry?.type === "work" && getReviewReason(savedEntry, activeDate)
-      ? proposeReviewFix(savedEntry)
-      : null;
+  const needsReview =
+    savedEntry?.type === "work" && getReviewReason(savedEntry, activeDate) !== null;
+  const initialFix = needsReview && startsWithFix ? proposeReviewFix(savedEntry) : null;
   const initialDraft = createInitialDraft(logbook, date, today);
   const { form, guardProps, submitForm, finishWith } = useEditorForm({
     schema: entryDraftSchema.refine((values) => !isFutureWork(values, today), { path: ["type"] }),
-    defaultValues: fix && startsWithFix ? { ...initialDraft, shift: fix.shift } : initialDraft,
+    defaultValues: initialFix ? { ...initialDraft, shift: initialFix.shift } : initialDraft,
   });
   const [type, shift, isOvertimeApproved] = useWatch({
     control: form.control,
@@ -95,7 +95,8 @@ export function DayEditor({ date, startsWithFix }: DayEditorProps): ReactNode {
           <WorkShiftFields
             shift={shift}
             scheduledShift={getEntryScheduledShift(logbook, date)}
-            fix={fix}
+            needsReview={needsReview}
+            initialFix={initialFix}
             onChange={(value) => form.setValue("shift", value, MARK_DIRTY)}
           />
         ) : (

@@ -1,8 +1,9 @@
-import type { ReactNode } from "react";
+import { useEffect, useEffectEvent, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { DayProposal } from "@/src/domain/dayProposal";
 import { toEntryDraft } from "@/src/domain/entry";
+import { findEntry } from "@/src/domain/entryLookup";
 import { formatDuration } from "@/src/domain/formatFigures";
 import type { DayEntry, Shift } from "@/src/domain/types";
 import { ActionButton } from "@/src/shared/atoms/ActionButton";
@@ -19,6 +20,9 @@ import { useLogbook, useLogbookActions } from "@/src/shared/store/useLogbook";
 
 import { calculateDraftHours } from "../helpers/calculateDraftHours";
 
+// The buttons open over Quick Log, where the second press of a double tap would confirm unseen.
+const PRESS_DELAY_MS = 600;
+
 interface FinishDaySheetProps {
   entry: DayEntry;
   proposal: DayProposal;
@@ -34,6 +38,19 @@ export function FinishDaySheet({ entry, proposal }: FinishDaySheetProps): ReactN
   const { suggestedFields, shiftWithoutBreak } = proposal;
   const variant = suggestedFields.length > 0 ? "withLunch" : "afternoonOnly";
 
+  const [acceptsPresses, setAcceptsPresses] = useState(false);
+  useEffect(() => {
+    const timeoutId = setTimeout(() => setAcceptsPresses(true), PRESS_DELAY_MS);
+    return () => clearTimeout(timeoutId);
+  }, []);
+
+  // A save or an Undo changes the entry, and either one answers the question.
+  const hasEntryChanged = findEntry(logbook.entries, entry.date) !== entry;
+  const dismissSheet = useEffectEvent(sheet.dismiss);
+  useEffect(() => {
+    if (hasEntryChanged) dismissSheet();
+  }, [hasEntryChanged]);
+
   function formatTotal(shift: Shift): string {
     return formatDuration(
       calculateDraftHours({ ...toEntryDraft(entry), shift }, logbook).creditedMinutes,
@@ -41,14 +58,12 @@ export function FinishDaySheet({ entry, proposal }: FinishDaySheetProps): ReactN
   }
 
   function handleSave(shift: Shift): void {
+    if (!acceptsPresses || hasEntryChanged) return;
     const confirmation = t("day.saved", {
       date: formatDate(entry.date, "long"),
       total: formatTotal(shift),
     });
-    trySave(() => {
-      showSuccess(confirmation, saveEntries([{ ...toEntryDraft(entry), shift }]));
-      sheet.dismiss();
-    });
+    trySave(() => showSuccess(confirmation, saveEntries([{ ...toEntryDraft(entry), shift }])));
   }
 
   return (

@@ -1,8 +1,11 @@
-import type { ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { DayProposal } from "@/src/domain/dayProposal";
-import { validateShift } from "@/src/domain/shiftValidation";
+import { formatDuration } from "@/src/domain/formatFigures";
+import { proposeReviewFix } from "@/src/domain/reviewFix";
+import { calculateWorkedMinutes, isUnusuallyLong } from "@/src/domain/shift";
+import { isValidShift, validateShift } from "@/src/domain/shiftValidation";
 import type { Shift } from "@/src/domain/types";
 import { AlertBanner } from "@/src/shared/components/AlertBanner";
 import { ShiftFields } from "@/src/shared/components/ShiftFields";
@@ -11,35 +14,52 @@ import { useFormatter } from "@/src/shared/providers/LocaleProvider";
 interface WorkShiftFieldsProps {
   shift: Shift;
   scheduledShift: Shift;
-  /** The times to offer for an entry to review. */
-  fix: DayProposal | null;
+  /** True for an entry to review, which is offered the scheduled times. */
+  needsReview: boolean;
+  /** The proposal that `shift` starts as, if the editor opened with one. */
+  initialFix: DayProposal | null;
   onChange: (shift: Shift) => void;
 }
 
 export function WorkShiftFields({
   shift,
   scheduledShift,
-  fix,
+  needsReview,
+  initialFix,
   onChange,
 }: WorkShiftFieldsProps): ReactNode {
   const { t } = useTranslation();
   const { formatShiftSpan } = useFormatter();
-  const canApplyFix =
-    fix?.suggestedFields.every((field) => shift[field] === null) && shift.mode === fix.shift.mode;
+  const [appliedFix, setAppliedFix] = useState(initialFix);
+  const offeredFix = needsReview ? proposeReviewFix({ ...shift, scheduledShift }) : null;
+
+  function handleApplyFix(fix: DayProposal): void {
+    setAppliedFix(fix);
+    onChange(fix.shift);
+  }
+
   return (
     <>
-      {fix && canApplyFix && (
+      {offeredFix && (
         <AlertBanner
           title={t("day.fixTitle")}
-          message={t("day.fixMessage", { span: formatShiftSpan(fix.shift) })}
-          action={{ label: t("day.applyFix"), onPress: () => onChange(fix.shift) }}
+          message={t("day.fixMessage", { span: formatShiftSpan(offeredFix.shift) })}
+          action={{ label: t("day.applyFix"), onPress: () => handleApplyFix(offeredFix) }}
+        />
+      )}
+      {isValidShift(shift) && isUnusuallyLong(shift, scheduledShift) && (
+        <AlertBanner
+          title={t("day.longTitle", { duration: formatDuration(calculateWorkedMinutes(shift)) })}
+          message={t("day.longMessage")}
         />
       )}
       <ShiftFields
         shift={shift}
         errors={validateShift(shift)}
         scheduledShift={scheduledShift}
-        suggestedFields={fix?.suggestedFields.filter((field) => shift[field] === fix.shift[field])}
+        suggestedFields={appliedFix?.suggestedFields.filter(
+          (field) => shift[field] === appliedFix.shift[field],
+        )}
         onChange={onChange}
       />
     </>

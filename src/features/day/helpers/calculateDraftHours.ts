@@ -1,6 +1,5 @@
 import { calculateCreditedMinutes } from "@/src/domain/credit";
-import { createEntry } from "@/src/domain/entry";
-import { getEntryScheduledShift } from "@/src/domain/schedule";
+import { previewEntry } from "@/src/domain/entry";
 import type { EntryDraft, Logbook } from "@/src/domain/types";
 
 interface DraftHours {
@@ -11,8 +10,7 @@ interface DraftHours {
 }
 
 export function calculateDraftHours(draft: EntryDraft, logbook: Logbook): DraftHours {
-  const scheduledShift = getEntryScheduledShift(logbook, draft.date);
-  const entry = createEntry(draft, { scheduledShift, id: "", createdAt: "", updatedAt: "" });
+  const entry = previewEntry(draft, logbook);
   const unapprovedMinutes = calculateCreditedMinutes(
     { ...entry, isOvertimeApproved: false },
     logbook.settings,

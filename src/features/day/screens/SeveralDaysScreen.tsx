@@ -4,9 +4,11 @@ import { useTranslation } from "react-i18next";
 import { FlatList, StyleSheet, View } from "react-native";
 
 import { addDays, DAYS_PER_WEEK } from "@/src/domain/dates";
+import { previewEntry } from "@/src/domain/entry";
 import { formatDuration } from "@/src/domain/formatFigures";
 import { isRangeTooLong, listSeveralDayDrafts } from "@/src/domain/severalDays";
-import type { EntryDraft, EntryType, LocalDate } from "@/src/domain/types";
+import { calculateTotals } from "@/src/domain/totals";
+import type { DateRange, EntryDraft, EntryType, LocalDate } from "@/src/domain/types";
 import { ActionButton } from "@/src/shared/atoms/ActionButton";
 import { Footnote } from "@/src/shared/atoms/Footnote";
 import { GroupHeading } from "@/src/shared/atoms/GroupHeading";
@@ -30,7 +32,6 @@ import { LIST_WINDOW, SPACE } from "@/src/shared/theme/tokens";
 import { toggleItem } from "@/src/shared/toggleItem";
 
 import { EntryTypePicker } from "../components/EntryTypePicker";
-import { calculateDraftHours } from "../helpers/calculateDraftHours";
 
 const WORKDAYS_IN_FIVE_WEEKS = 25;
 
@@ -43,23 +44,17 @@ export function SeveralDaysScreen(): ReactNode {
   const { showSuccess, trySave } = useFeedback();
   const logbook = useLogbook();
   const [type, setType] = useState<EntryType>("work");
-  const [range, setRange] = useState({
-    from: addDays(today, -DAYS_PER_WEEK),
-    to: addDays(today, -1),
-  });
+  const [chosenRange, setRange] = useState<DateRange | null>(null);
   const [uncheckedDates, setUncheckedDates] = useState<LocalDate[]>([]);
   // Keeps the list in place while the screen closes; the saved dates are no longer offered.
   const [savedOffer, setSavedOffer] = useState<EntryDraft[] | null>(null);
 
+  const range = chosenRange ?? { from: addDays(today, -DAYS_PER_WEEK), to: addDays(today, -1) };
   const drafts = savedOffer ?? listSeveralDayDrafts(logbook, { range, type, today });
   const checkedDrafts = drafts.filter(({ date }) => !uncheckedDates.includes(date));
   const count = checkedDrafts.length;
-  const total = formatDuration(
-    checkedDrafts.reduce(
-      (sum, draft) => sum + calculateDraftHours(draft, logbook).creditedMinutes,
-      0,
-    ),
-  );
+  const previewEntries = checkedDrafts.map((draft) => previewEntry(draft, logbook));
+  const total = formatDuration(calculateTotals(previewEntries, logbook.settings).creditedMinutes);
 
   function handleSave(): void {
     trySave(() => {
@@ -141,7 +136,7 @@ export function SeveralDaysScreen(): ReactNode {
         />
       </TotalActionBar>
       <UnsavedChangesGuard
-        hasChanges={uncheckedDates.length > 0}
+        hasChanges={count > 0 && (chosenRange !== null || uncheckedDates.length > 0)}
         isFinished={savedOffer !== null}
       />
     </Screen>

@@ -5,8 +5,8 @@ import { StyleSheet, View } from "react-native";
 import { getNextQuickLogAction } from "@/src/domain/quickLog";
 import { ActionButton } from "@/src/shared/atoms/ActionButton";
 import { IconButton } from "@/src/shared/atoms/IconButton";
-import { openDayEditor } from "@/src/shared/navigation";
-import { useNow, useReadNow } from "@/src/shared/providers/ClockProvider";
+import { useOpenTodayEditor } from "@/src/shared/hooks/useOpenTodayEditor";
+import { useNow } from "@/src/shared/providers/ClockProvider";
 import { useLogbook } from "@/src/shared/store/useLogbook";
 import { SPACE } from "@/src/shared/theme/tokens";
 
@@ -15,7 +15,7 @@ import { useQuickLog } from "../hooks/useQuickLog";
 export function QuickLogBar(): ReactNode {
   const { t } = useTranslation();
   const logbook = useLogbook();
-  const readNow = useReadNow();
+  const openTodayEditor = useOpenTodayEditor();
   const { recordTap } = useQuickLog();
   const nextAction = useNow((now) => getNextQuickLogAction(logbook, now));
   return (
@@ -27,12 +27,7 @@ export function QuickLogBar(): ReactNode {
         onPress={recordTap}
         style={styles.quickLog}
       />
-      <IconButton
-        kind="outlined"
-        icon="add"
-        label={t("home.logToday")}
-        onPress={() => openDayEditor(readNow().date)}
-      />
+      <IconButton kind="outlined" icon="add" label={t("home.logToday")} onPress={openTodayEditor} />
     </View>
   );
 }

@@ -65,6 +65,6 @@ export function RecentDaysCard(): ReactNode {
 
 const styles = StyleSheet.create({
   card: { gap: SPACE.sm, paddingBottom: SPACE.md },
-  chart: { flexDirection: "row", marginHorizontal: -SPACE.sm },
+  chart: { flexDirection: "row", marginHorizontal: -SPACE.md },
   emptyMessage: { position: "absolute", top: SPACE.lg, left: 0, right: 0 },
 });

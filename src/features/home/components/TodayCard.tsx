@@ -2,11 +2,12 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
-import { findActiveDate } from "@/src/domain/activeDate";
+import { findActiveDate, findUsualDayDate } from "@/src/domain/activeDate";
 import { calculateCreditedMinutes } from "@/src/domain/credit";
 import { countOpenSessionMinutes, getDutyStatus } from "@/src/domain/dutyStatus";
 import { findEntry } from "@/src/domain/entryLookup";
 import { formatDuration } from "@/src/domain/formatFigures";
+import { isWorkday } from "@/src/domain/schedule";
 import { AppText } from "@/src/shared/atoms/AppText";
 import { StatusPill } from "@/src/shared/atoms/StatusPill";
 import { SurfaceCard } from "@/src/shared/atoms/SurfaceCard";
@@ -36,16 +37,19 @@ export function TodayCard(): ReactNode {
   const date = findActiveDate(logbook, now);
   const entry = findEntry(logbook.entries, date);
   const status = getDutyStatus(logbook, now);
-  const title = t(date === now.date ? "common.today" : "home.lastNight");
+  const shownDate = entry ? date : findUsualDayDate(logbook, now);
+  const title = t(shownDate === now.date ? "common.today" : "home.lastNight");
 
-  if (!entry || status === "notLogged" || status === "restDay") {
+  if (!entry || status === "notLogged") {
     return (
       <SurfaceCard>
         <CardTitle
           title={title}
-          detail={t(status === "restDay" ? "dayStatus.restDay" : "home.notLoggedYet")}
+          detail={t(
+            isWorkday(logbook.schedule, shownDate) ? "home.notLoggedYet" : "dayStatus.restDay",
+          )}
         />
-        <UsualDayButton date={date} />
+        <UsualDayButton date={shownDate} />
       </SurfaceCard>
     );
   }

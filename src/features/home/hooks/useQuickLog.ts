@@ -1,15 +1,15 @@
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 
-import { findActiveDate } from "@/src/domain/activeDate";
+import { findUsualDayDate } from "@/src/domain/activeDate";
+import { calculateCreditedMinutes } from "@/src/domain/credit";
 import { proposeCompleteDay } from "@/src/domain/dayProposal";
-import { createScheduledDraft } from "@/src/domain/entry";
+import { createScheduledDraft, previewEntry } from "@/src/domain/entry";
 import { findEntry } from "@/src/domain/entryLookup";
 import { formatDuration } from "@/src/domain/formatFigures";
 import { resolveQuickLogTap, type RecordingAction } from "@/src/domain/quickLog";
-import { calculateWorkedMinutes } from "@/src/domain/shift";
 import type { EntryDraft } from "@/src/domain/types";
-import { openDay } from "@/src/shared/navigation";
+import { openDay, openDayEditor } from "@/src/shared/navigation";
 import { useReadNow } from "@/src/shared/providers/ClockProvider";
 import { useFeedback } from "@/src/shared/providers/FeedbackProvider";
 import { useFormatter } from "@/src/shared/providers/LocaleProvider";
@@ -25,7 +25,7 @@ export function useQuickLog(): QuickLog {
   const { t } = useTranslation();
   const { formatTime } = useFormatter();
   const { saveEntries } = useLogbookActions();
-  const { showMessage, showSuccess, trySave } = useFeedback();
+  const { showMessage, updateMessage, showSuccess, trySave } = useFeedback();
   const getLogbook = useGetLogbook();
   const readNow = useReadNow();
 
@@ -51,7 +51,10 @@ export function useQuickLog(): QuickLog {
       case "record":
         return trySave(() => saveTap(result.draft, result.action, formatTime(now.time)));
       case "tooSoon":
-        return showMessage(t("home.alreadyLogged", { time: formatTime(result.lastTime) }));
+        return updateMessage(t("home.alreadyLogged", { time: formatTime(result.lastTime) }));
+      case "tooLong":
+        showMessage(t("home.tooLong", { duration: formatDuration(result.minutes) }));
+        return openDayEditor(result.date);
       case "dayOff":
         return showMessage(t("home.dayOffBlocked", { type: t(`entryType.${result.entry.type}`) }));
       case "complete":
@@ -61,9 +64,11 @@ export function useQuickLog(): QuickLog {
 
   function logUsualDay(): void {
     const logbook = getLogbook();
-    const draft = createScheduledDraft(logbook.schedule, findActiveDate(logbook, readNow()));
+    const draft = createScheduledDraft(logbook.schedule, findUsualDayDate(logbook, readNow()));
     if (findEntry(logbook.entries, draft.date)) return openDay(draft.date, true);
-    const duration = formatDuration(calculateWorkedMinutes(draft.shift));
+    const duration = formatDuration(
+      calculateCreditedMinutes(previewEntry(draft, logbook), logbook.settings),
+    );
     trySave(() => showSuccess(t("home.usualDayLogged", { duration }), saveEntries([draft])));
   }
 

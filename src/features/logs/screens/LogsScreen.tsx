@@ -18,8 +18,7 @@ import { ReviewBanner } from "@/src/shared/components/ReviewBanner";
 import { Screen } from "@/src/shared/components/Screen";
 import { TopBar } from "@/src/shared/components/TopBar";
 import { useContentStyle } from "@/src/shared/hooks/useContentStyle";
-import { openDayEditor } from "@/src/shared/navigation";
-import { useReadNow } from "@/src/shared/providers/ClockProvider";
+import { useOpenTodayEditor } from "@/src/shared/hooks/useOpenTodayEditor";
 import { useFormatter } from "@/src/shared/providers/LocaleProvider";
 import { useLogbook } from "@/src/shared/store/useLogbook";
 import { LIST_WINDOW, SPACE } from "@/src/shared/theme/tokens";
@@ -29,7 +28,7 @@ export function LogsScreen(): ReactNode {
   const { t } = useTranslation();
   const { entries, settings } = useLogbook();
   const { formatMonth } = useFormatter();
-  const readNow = useReadNow();
+  const openTodayEditor = useOpenTodayEditor();
   const contentStyle = useContentStyle();
   const [selectedTypes, setSelectedTypes] = useState<EntryType[]>([]);
 
@@ -100,7 +99,7 @@ export function LogsScreen(): ReactNode {
               icon="add"
               title={t("logs.emptyTitle")}
               message={t("logs.emptyMessage")}
-              action={{ label: t("home.logToday"), onPress: () => openDayEditor(readNow().date) }}
+              action={{ label: t("home.logToday"), onPress: openTodayEditor }}
             />
           )
         }

@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { useWatch } from "react-hook-form";
+import { useFormState, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import type * as z from "zod";
 
@@ -35,6 +35,7 @@ export function ProfileScreen(): ReactNode {
     },
   });
   const deadlineDate = useWatch({ control: form.control, name: "deadlineDate" });
+  const { errors } = useFormState({ control: form.control });
   const hoursInputProps = {
     unit: t("common.hoursUnit"),
     inputMode: "decimal",
@@ -83,6 +84,7 @@ export function ProfileScreen(): ReactNode {
           />
           <ExpandableSection
             title={t("profile.moreOptions")}
+            hasError={errors.priorHours !== undefined}
             isInUse={profile.priorHours > 0 || profile.deadlineDate !== null}
           >
             <FormTextField

@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { scheduleSchema } from "@/src/domain/schemas";
 import { extractShift } from "@/src/domain/shift";
 import { validateWeekdayShift } from "@/src/domain/shiftValidation";
 import { WEEKDAYS, type Schedule, type Shift, type Weekday } from "@/src/domain/types";
@@ -31,6 +32,7 @@ export function WeekdayShiftFields({ schedule, onChange }: WeekdayShiftFieldsPro
   return (
     <ExpandableSection
       title={t("settings.schedule.weekdayShifts")}
+      hasError={!scheduleSchema.shape.weekdayShifts.safeParse(schedule.weekdayShifts).success}
       isInUse={Object.keys(schedule.weekdayShifts).length > 0}
     >
       {WEEKDAYS.filter((weekday) => schedule.workdays.includes(weekday)).map((weekday) => {

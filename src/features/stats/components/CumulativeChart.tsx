@@ -7,8 +7,8 @@ import type { Progress } from "@/src/domain/totals";
 import type { LocalDate } from "@/src/domain/types";
 import { AppText } from "@/src/shared/atoms/AppText";
 import { EmptyView } from "@/src/shared/components/EmptyView";
-import { openDayEditor } from "@/src/shared/navigation";
-import { useReadNow, useToday } from "@/src/shared/providers/ClockProvider";
+import { useOpenTodayEditor } from "@/src/shared/hooks/useOpenTodayEditor";
+import { useToday } from "@/src/shared/providers/ClockProvider";
 import { useFormatter } from "@/src/shared/providers/LocaleProvider";
 import { useLogbook } from "@/src/shared/store/useLogbook";
 
@@ -27,14 +27,14 @@ export function CumulativeChart({ progress, finishDate }: CumulativeChartProps):
   const { t } = useTranslation();
   const logbook = useLogbook();
   const today = useToday();
-  const readNow = useReadNow();
+  const openTodayEditor = useOpenTodayEditor();
   const { formatDate } = useFormatter();
   const [width, setWidth] = useState(0);
   const { logged, required } = formatProgress(progress);
   const geometry = calculateChartGeometry({ logbook, progress, today, finishDate });
 
   if (!geometry) {
-    const logAction = { label: t("home.logToday"), onPress: () => openDayEditor(readNow().date) };
+    const logAction = { label: t("home.logToday"), onPress: openTodayEditor };
     return (
       <EmptyView
         subject="chart"

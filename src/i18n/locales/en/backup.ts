@@ -59,6 +59,7 @@ export const backup = {
     explanation:
       "Sanay keeps one for each of your last seven days of use, and three from before big changes. They stay on this phone, so they don't replace a backup.",
     reason: {
+      recovery: "Before your logs stopped opening",
       daily: "Daily copy",
       restore: "Before a restore",
       reset: "Before a reset",

@@ -16,6 +16,8 @@ export const day = {
   total: "Total",
   creditedOf: "Credited, of {{worked}} worked",
   saved: "Saved {{date}} · {{total}}",
+  longTitle: "That's {{duration}} in one day",
+  longMessage: "Check AM and PM before you save",
   fixTitle: "A time is missing",
   fixMessage: "With your schedule, this day is {{span}}",
   applyFix: "Fill in",

@@ -63,6 +63,7 @@ export const backup: typeof english = {
     explanation:
       "May kopya ang Sanay para sa huling pitong araw ng paggamit mo, at tatlo bago ang malalaking pagbabago. Nasa phone lang ang mga ito, kaya kailangan pa rin ng backup.",
     reason: {
+      recovery: "Bago hindi na mabuksan ang mga log",
       daily: "Kopya ng araw",
       restore: "Bago mag-restore",
       reset: "Bago mag-reset",

@@ -18,6 +18,8 @@ export const day: typeof english = {
   total: "Kabuuan",
   creditedOf: "Bilang, sa {{worked}} na pasok",
   saved: "Na-save ang {{date}} · {{total}}",
+  longTitle: "{{duration}} iyan sa isang araw",
+  longMessage: "Tingnan ang AM at PM bago mag-save",
   fixTitle: "May kulang na oras",
   fixMessage: "Ayon sa schedule mo, {{span}} ang araw na ito",
   applyFix: "Punan",

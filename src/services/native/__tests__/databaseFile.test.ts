@@ -88,6 +88,17 @@ describe("quarantineFile", () => {
     expect((await database.openRepository()).loadLogbook()).toBeNull();
   });
 
+  it("can be reverted after a new database was created", async () => {
+    const database = await openCorruptDatabase();
+    const revertQuarantine = await database.quarantineFile();
+    await database.openRepository();
+
+    revertQuarantine();
+
+    expect(listFileNames()).toEqual(["sanay.db"]);
+    expect(new File(directory, "sanay.db").textSync()).toBe(CORRUPT_CONTENT);
+  });
+
   it("closes the connection before it renames the file", async () => {
     const database = await openCorruptDatabase();
     closeSync.mockImplementation(listFileNames);
