@@ -105,8 +105,7 @@ module.exports = defineConfig([
   },
   expoConfig,
   {
-    // dev/ has its own package.json, but its packages are the root's.
-    settings: { "import/external-module-folders": [`${__dirname}/node_modules`] },
+    settings: { "import/internal-regex": "^@/" },
     rules: {
       eqeqeq: "error",
       "no-empty": "error",
@@ -115,7 +114,7 @@ module.exports = defineConfig([
         "error",
         {
           groups: ["builtin", "external", "internal", ["parent", "sibling", "index"]],
-          pathGroups: [{ pattern: "@/**", group: "internal" }],
+
           "newlines-between": "always",
           alphabetize: { order: "asc", caseInsensitive: true },
         },

@@ -13,7 +13,9 @@ const devOptionsSchema = z.object({
   fontScale: z.coerce.number().min(0.5).max(3).optional(),
   notifications: z.enum(["granted", "denied"]).optional(),
   /** The operation that fails every time. */
-  fail: z.enum(["open", "write", "disk", "print", "share", "schedule"]).optional(),
+  fail: z
+    .enum(["open", "write", "disk", "print", "view", "share", "directory", "schedule"])
+    .optional(),
   /** The operation that never finishes, which holds a screen in its busy state. */
   stall: z.enum(["disk", "print"]).optional(),
 });

@@ -2,8 +2,12 @@ const path = require("node:path");
 
 const { getDefaultConfig } = require("expo/metro-config");
 
+const phoneConfig = require("../metro.config");
+
 const config = getDefaultConfig(__dirname);
 config.watchFolders = [path.dirname(__dirname)];
 config.resolver.assetExts.push("wasm");
+// Modules then load in the same order as on the phone.
+config.transformer.getTransformOptions = phoneConfig.transformer.getTransformOptions;
 
 module.exports = config;

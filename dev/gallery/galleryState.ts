@@ -38,3 +38,10 @@ export function pressControls(...steps: PressStep[]): (page: Page) => Promise<vo
     }
   };
 }
+
+/** A failing disk also fails the daily snapshot, whose dialog could open between two presses. */
+export function dismissSnapshotErrorBefore(
+  prepare: (page: Page) => Promise<void>,
+): (page: Page) => Promise<void> {
+  return (page) => pressControl(page, "OK").then(() => prepare(page));
+}

@@ -42,6 +42,7 @@ export function createBrowserFileSharer(fileStore: FileStore, { fail }: DevOptio
       return "opened";
     },
     async saveToDirectory(file) {
+      if (fail === "directory") return "cancelled";
       await downloadFile(file);
       return "saved";
     },

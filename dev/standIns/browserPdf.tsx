@@ -1,8 +1,9 @@
+import { randomUUID } from "expo-crypto";
+import { useEffect, useState, type ReactNode } from "react";
+
 import type { AppServices, FileStore, PageSize, PdfViewerProps } from "@/src/services/types";
 import { SPACE } from "@/src/shared/theme/tokens";
 import { usePalette } from "@/src/shared/theme/usePalette";
-import { randomUUID } from "expo-crypto";
-import { useEffect, useState, type ReactNode } from "react";
 
 import type { DevOptions } from "../devOptions";
 
@@ -72,7 +73,8 @@ export function createBrowserPdfServices(
     const palette = usePalette();
     const [html, setHtml] = useState("");
     useEffect(() => {
-      fileStore.readText(uri).then(setHtml, onError);
+      if (fail === "view") onError(new Error("The PDF renderer is unavailable."));
+      else fileStore.readText(uri).then(setHtml, onError);
     }, [uri, onError]);
 
     const pageSize = pageSizeByUri.get(uri);

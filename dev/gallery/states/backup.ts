@@ -4,7 +4,7 @@ import { serializeBackup } from "@/src/domain/backup/backupFormat";
 
 import { pickFile } from "../../openApp";
 import { createSample } from "../../samples/createSample";
-import { pressControls, type GalleryState } from "../galleryState";
+import { dismissSnapshotErrorBefore, pressControls, type GalleryState } from "../galleryState";
 
 function pickOlderBackup(page: Page): Promise<void> {
   const exportedAt = new Date("2027-03-01T18:30");
@@ -26,7 +26,7 @@ export const BACKUP_STATES: GalleryState[] = [
     name: "backup-failed",
     route: "/backup",
     options: { fail: "disk" },
-    prepare: pressControls("Share backup"),
+    prepare: dismissSnapshotErrorBefore(pressControls("Share backup")),
   },
   {
     name: "backup-sharing-unavailable",

@@ -26,6 +26,18 @@ export const REPORT_STATES: GalleryState[] = [
     prepare: pressControls("Share"),
   },
   { name: "report-saved", route, prepare: pressControls("Save") },
+  {
+    name: "report-cancelled",
+    route,
+    options: { fail: "directory" },
+    prepare: pressControls("Save"),
+  },
+  {
+    name: "report-viewer-failed",
+    route,
+    options: { fail: "view" },
+    prepare: pressControls("Preview"),
+  },
   { name: "report-failed", route, options: { fail: "print" }, prepare: pressControls("Save") },
   {
     name: "report-sharing-unavailable",

@@ -1,8 +1,9 @@
-import { listDates } from "@/src/domain/dates";
 import type { Page } from "@playwright/test";
 
-import { pickFile, pressControl } from "../../openApp";
-import { pressControls, type GalleryState } from "../galleryState";
+import { listDates } from "@/src/domain/dates";
+
+import { pickFile } from "../../openApp";
+import { dismissSnapshotErrorBefore, pressControls, type GalleryState } from "../galleryState";
 
 type Prepare = (page: Page) => Promise<void>;
 
@@ -49,14 +50,6 @@ function pickCsv(
   return async (page) => {
     await pickFile(page, "Choose a CSV file", fileName, text);
     await pressControls(...steps)(page);
-  };
-}
-
-/** A failing disk also fails the daily snapshot, whose dialog would cover the state a moment later. */
-function dismissSnapshotErrorBefore(prepare: Prepare): Prepare {
-  return async (page) => {
-    await pressControl(page, "OK");
-    await prepare(page);
   };
 }
 

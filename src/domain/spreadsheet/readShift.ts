@@ -1,7 +1,12 @@
 import { BLANK_SHIFT } from "../defaults";
-import { calculateWorkedMinutes, listRecordedTimes, listUnpairedBlankFields } from "../shift";
+import {
+  calculateWorkedMinutes,
+  listRecordedTimes,
+  listUnpairedBlankFields,
+  LONG_DAY_MINUTES,
+} from "../shift";
 import { isValidShift } from "../shiftValidation";
-import { MINUTES_PER_DAY, MINUTES_PER_HOUR, toClockTime, toMinutes } from "../times";
+import { MINUTES_PER_DAY, toClockTime, toMinutes } from "../times";
 import type { Shift, ShiftMode } from "../types";
 import {
   crossesMidnight,
@@ -35,9 +40,6 @@ interface ShiftReading {
   marks: ShiftMark[];
 }
 
-/** A longer span is more often a typing error, such as `8:00 AM` to `5:00 AM`, than a shift. */
-const MAX_USUAL_SPAN_MINUTES = 14 * MINUTES_PER_HOUR;
-
 function createWrittenShift(cells: ShiftCells, layout: TimeLayout): Shift {
   const hasOnlyOuterTimes = cells.times.map(({ field }) => field).join(" ") === "amIn pmOut";
   const shift: Shift = {
@@ -63,8 +65,7 @@ function applyResolvedTimes(writtenShift: Shift, times: ResolvedTime[]): Shift |
   if (shift.breakMinutes === lunchMinutes) shift.breakMinutes = 0;
   if (!crossesMidnight(times)) return shift;
 
-  if (end - start > MAX_USUAL_SPAN_MINUTES || listUnpairedBlankFields(shift).length > 0)
-    return null;
+  if (end - start > LONG_DAY_MINUTES || listUnpairedBlankFields(shift).length > 0) return null;
   // Only a straight shift can end on the next day, so the gap between two sessions becomes its break.
   return {
     ...BLANK_SHIFT,
@@ -93,7 +94,7 @@ function listMarks(shift: Shift, cells: ShiftCells, layout: TimeLayout): ShiftMa
   if (shift.mode === "straight" && !cells.mode && layout.hasSessionColumns) marks.push("straight");
   if (startsEarly && cells.times[0]?.clock === "unstated") marks.push("earlyStart");
   if (isShort && unstatedTimes.length > 0) marks.push("short");
-  if (workedMinutes > MAX_USUAL_SPAN_MINUTES) marks.push("long");
+  if (workedMinutes > LONG_DAY_MINUTES) marks.push("long");
   if (listUnpairedBlankFields(shift).length > 0) marks.push("missingTime");
   return marks;
 }

@@ -6,7 +6,6 @@ import type { ClockTime } from "@/src/domain/types";
 import { ActionButton } from "../atoms/ActionButton";
 import { ButtonRow } from "../atoms/ButtonRow";
 import { IconButton } from "../atoms/IconButton";
-import { useFormatter } from "../providers/LocaleProvider";
 import { AppDialog } from "./AppDialog";
 import { ClockDial } from "./ClockDial";
 import { TypedTimeFields } from "./TypedTimeFields";
@@ -30,7 +29,7 @@ export function TimePickerDialog({
   onClose,
 }: TimePickerDialogProps): ReactNode {
   const { t } = useTranslation();
-  const { uses24HourClock } = useFormatter();
+
   // Null while the typed text is not a time.
   const [time, setTime] = useState<ClockTime | null>(initialTime);
   const [isTyping, setIsTyping] = useState(false);

@@ -39,7 +39,8 @@ export function FeedbackProvider({ children }: FeedbackProviderProps): ReactNode
   const { t } = useTranslation();
   const [message, setMessage] = useState<SnackbarMessage | null>(null);
   const [messageEdge, setMessageEdge] = useState<MessageEdge>("bottom");
-  const [errorNotice, setErrorNotice] = useState<ErrorNotice | null>(null);
+  // A queue, so that a background failure cannot replace the error that is being read.
+  const [[errorNotice], setErrorQueue] = useState<ErrorNotice[]>([]);
 
   function showMessage(text: string, onUndo?: () => void): void {
     setMessage((previous) => ({ id: (previous?.id ?? 0) + 1, text, onUndo }));
@@ -55,7 +56,9 @@ export function FeedbackProvider({ children }: FeedbackProviderProps): ReactNode
 
   function showError(notice: ErrorNotice): void {
     playErrorHaptic();
-    setErrorNotice(notice);
+    setErrorQueue((queue) =>
+      queue.some(({ title }) => title === notice.title) ? queue : [...queue, notice],
+    );
   }
 
   function showSaveError(error: unknown): void {
@@ -103,7 +106,12 @@ export function FeedbackProvider({ children }: FeedbackProviderProps): ReactNode
             onDismiss={hideMessage}
           />
         )}
-        {errorNotice && <ErrorDialog notice={errorNotice} onDismiss={() => setErrorNotice(null)} />}
+        {errorNotice && (
+          <ErrorDialog
+            notice={errorNotice}
+            onDismiss={() => setErrorQueue((queue) => queue.slice(1))}
+          />
+        )}
       </OverlayHost>
     </FeedbackContext>
   );

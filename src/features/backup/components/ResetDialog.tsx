@@ -67,7 +67,7 @@ export function ResetDialog(): ReactNode {
             label={t("backup.reset.backUpFirst")}
             isBusy={backup.isBusy}
             isDisabled={reset.isBusy}
-            onPress={() => backup.backUp(services.fileSharer.shareFile, () => setHasBackedUp(true))}
+            onPress={() => backup.backUp("share", () => setHasBackedUp(true))}
           />
           <ButtonRow>
             <ActionButton

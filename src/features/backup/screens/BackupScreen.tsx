@@ -3,10 +3,9 @@ import { useTranslation } from "react-i18next";
 
 import { formatProgress } from "@/src/domain/formatFigures";
 import { calculateProgress } from "@/src/domain/totals";
-import { ActionButton } from "@/src/shared/atoms/ActionButton";
-import { ButtonRow } from "@/src/shared/atoms/ButtonRow";
 import { SurfaceCard } from "@/src/shared/atoms/SurfaceCard";
 import { BottomActionBar } from "@/src/shared/components/BottomActionBar";
+import { DeliveryButtons } from "@/src/shared/components/DeliveryButtons";
 import { EmptyView } from "@/src/shared/components/EmptyView";
 import { FigureRow } from "@/src/shared/components/FigureRow";
 import { Group } from "@/src/shared/components/Group";
@@ -15,7 +14,6 @@ import { ScrollContent } from "@/src/shared/components/ScrollContent";
 import { TopBar } from "@/src/shared/components/TopBar";
 import { useLastBackupText } from "@/src/shared/hooks/useLastBackupText";
 import { useFeedback } from "@/src/shared/providers/FeedbackProvider";
-import { useServices } from "@/src/shared/providers/useServices";
 import { useLogbook } from "@/src/shared/store/useLogbook";
 
 import { useBackUp } from "../hooks/useBackUp";
@@ -23,11 +21,12 @@ import { useBackUp } from "../hooks/useBackUp";
 export function BackupScreen(): ReactNode {
   const { t } = useTranslation();
   const logbook = useLogbook();
-  const { shareFile, saveToDirectory } = useServices().fileSharer;
-  const { showSuccess } = useFeedback();
+
+  const { showMessage } = useFeedback();
   const { isBusy, backUp } = useBackUp();
   const lastBackupText = useLastBackupText();
   const { entries, notes } = logbook;
+  const showShareAdvice = (): void => showMessage(t("backup.shared"));
 
   return (
     <Screen>
@@ -61,25 +60,12 @@ export function BackupScreen(): ReactNode {
         </Group>
       </ScrollContent>
       <BottomActionBar>
-        <ButtonRow>
-          {saveToDirectory && (
-            <ActionButton
-              kind="outlined"
-              grow={1}
-              icon="download-outline"
-              label={t("backup.saveToPhone")}
-              isDisabled={isBusy}
-              onPress={() => backUp(saveToDirectory, () => showSuccess(t("backup.saved")))}
-            />
-          )}
-          <ActionButton
-            grow={1}
-            icon="share-outline"
-            label={t("backup.share")}
-            isBusy={isBusy}
-            onPress={() => backUp(shareFile, () => showSuccess(t("backup.shared")))}
-          />
-        </ButtonRow>
+        <DeliveryButtons
+          shareLabel={t("backup.share")}
+          shareKind="primary"
+          isBusy={isBusy}
+          onDeliver={(method) => backUp(method, method === "share" ? showShareAdvice : undefined)}
+        />
       </BottomActionBar>
     </Screen>
   );

@@ -4,48 +4,36 @@ import { useTranslation } from "react-i18next";
 import { formatReportName } from "@/src/domain/report/reportText";
 import type { DateRange } from "@/src/domain/types";
 import { useAsyncTask } from "@/src/shared/hooks/useAsyncTask";
+import { useDeliverFile, type DeliveryMethod } from "@/src/shared/hooks/useDeliverFile";
 import { useFeedback } from "@/src/shared/providers/FeedbackProvider";
 import { useServices } from "@/src/shared/providers/useServices";
 import { useLogbook } from "@/src/shared/store/useLogbook";
 
-type ExportAction = "save" | "share";
 type GetPdfUri = () => Promise<string>;
 
 interface ReportExport {
-  runningAction: ExportAction | null;
+  runningAction: DeliveryMethod | null;
   /** Saves or shares the PDF from `getPdfUri` under a readable name, and shows the outcome. */
-  exportReport: (action: ExportAction, getPdfUri: GetPdfUri) => void;
+  exportReport: (action: DeliveryMethod, getPdfUri: GetPdfUri) => void;
 }
 
 export function useExportReport(range: DateRange): ReportExport {
   const { t } = useTranslation();
-  const { fileStore, fileSharer } = useServices();
+  const { fileStore } = useServices();
   const { profile } = useLogbook();
-  const { showSuccess, showMessage, showError } = useFeedback();
+  const { showError } = useFeedback();
+  const deliverFile = useDeliverFile(t("report.saved"));
   const { isBusy, runTask } = useAsyncTask();
-  const [lastAction, setLastAction] = useState<ExportAction | null>(null);
+  const [lastAction, setLastAction] = useState<DeliveryMethod | null>(null);
 
-  async function deliverReport(action: ExportAction, getPdfUri: GetPdfUri): Promise<void> {
+  async function deliverReport(action: DeliveryMethod, getPdfUri: GetPdfUri): Promise<void> {
     setLastAction(action);
     const name = `${formatReportName(profile.name, range)}.pdf`;
     const uri = await fileStore.copyToCache(await getPdfUri(), name);
-    const file = { uri, name, mimeType: "application/pdf" } as const;
-    const outcome =
-      action === "save" && fileSharer.saveToDirectory
-        ? await fileSharer.saveToDirectory(file)
-        : await fileSharer.shareFile(file);
-
-    if (outcome === "saved") showSuccess(t("report.saved"));
-    if (outcome === "cancelled") showMessage(t("report.cancelled"));
-    if (outcome === "unavailable") {
-      showError({
-        title: t("errors.sharingUnavailableTitle"),
-        message: t("errors.sharingUnavailableMessage"),
-      });
-    }
+    await deliverFile({ uri, name, mimeType: "application/pdf" }, action);
   }
 
-  function exportReport(action: ExportAction, getPdfUri: GetPdfUri): void {
+  function exportReport(action: DeliveryMethod, getPdfUri: GetPdfUri): void {
     runTask(
       () => deliverReport(action, getPdfUri),
       (cause) =>

@@ -4,16 +4,15 @@ import { useTranslation } from "react-i18next";
 
 import { formatDuration } from "@/src/domain/formatFigures";
 import { calculateTotals } from "@/src/domain/totals";
-import type { DeliverFile } from "@/src/features/backup/services/exportBackup";
-import { ActionButton } from "@/src/shared/atoms/ActionButton";
-import { ButtonRow } from "@/src/shared/atoms/ButtonRow";
 import { Footnote } from "@/src/shared/atoms/Footnote";
 import { SurfaceCard } from "@/src/shared/atoms/SurfaceCard";
+import { DeliveryButtons } from "@/src/shared/components/DeliveryButtons";
 import { FigureRow } from "@/src/shared/components/FigureRow";
 import { Group } from "@/src/shared/components/Group";
 import { MenuRow } from "@/src/shared/components/MenuRow";
 import { MenuSection } from "@/src/shared/components/MenuSection";
 import { useAsyncTask } from "@/src/shared/hooks/useAsyncTask";
+import { useDeliverFile, type DeliveryMethod } from "@/src/shared/hooks/useDeliverFile";
 import { useFeedback } from "@/src/shared/providers/FeedbackProvider";
 import { useServices } from "@/src/shared/providers/useServices";
 import { useLogbook } from "@/src/shared/store/useLogbook";
@@ -24,21 +23,14 @@ export function ExportCard(): ReactNode {
   const { t } = useTranslation();
   const services = useServices();
   const logbook = useLogbook();
-  const { showError, showSuccess } = useFeedback();
+  const { showError } = useFeedback();
   const { isBusy, runTask } = useAsyncTask();
-  const { shareFile, saveToDirectory } = services.fileSharer;
+  const deliverFile = useDeliverFile(t("spreadsheet.export.saved"));
   const count = logbook.entries.length;
   const { creditedMinutes } = calculateTotals(logbook.entries, logbook.settings);
 
-  async function exportCsv(deliverFile: DeliverFile): Promise<void> {
-    const status = await deliverFile(await writeCsvFile(services, logbook));
-    if (status === "saved") showSuccess(t("spreadsheet.export.saved"));
-    if (status === "unavailable") {
-      showError({
-        title: t("errors.sharingUnavailableTitle"),
-        message: t("errors.sharingUnavailableMessage"),
-      });
-    }
+  async function exportCsv(method: DeliveryMethod): Promise<void> {
+    await deliverFile(await writeCsvFile(services, logbook), method);
   }
 
   function showExportError(cause: unknown): void {
@@ -70,26 +62,12 @@ export function ExportCard(): ReactNode {
             { value: formatDuration(creditedMinutes), caption: t("spreadsheet.export.total") },
           ]}
         />
-        <ButtonRow>
-          {saveToDirectory && (
-            <ActionButton
-              kind="outlined"
-              grow={1}
-              icon="download-outline"
-              label={t("spreadsheet.export.save")}
-              isDisabled={isBusy}
-              onPress={() => runTask(() => exportCsv(saveToDirectory), showExportError)}
-            />
-          )}
-          <ActionButton
-            kind="outlined"
-            grow={1}
-            icon="share-outline"
-            label={t("spreadsheet.export.share")}
-            isBusy={isBusy}
-            onPress={() => runTask(() => exportCsv(shareFile), showExportError)}
-          />
-        </ButtonRow>
+        <DeliveryButtons
+          shareLabel={t("spreadsheet.export.share")}
+          shareKind="outlined"
+          isBusy={isBusy}
+          onDeliver={(method) => runTask(() => exportCsv(method), showExportError)}
+        />
       </SurfaceCard>
       <Footnote text={t("spreadsheet.export.hint")} />
     </Group>

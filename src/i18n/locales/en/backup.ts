@@ -8,7 +8,6 @@ export const backup = {
   notes_one: "note",
   notes_other: "notes",
   share: "Share backup",
-  saveToPhone: "Save to folder",
   saved: "Backup saved",
   shared: "Check that the file arrived where you sent it",
   failedTitle: "Couldn't make the backup",

@@ -38,7 +38,6 @@ export const report = {
   preview: "Preview",
   generating: "Making your PDF…",
   saved: "Report saved",
-  cancelled: "Not saved. No folder was chosen.",
   failed: {
     printTitle: "Couldn't make the PDF",
     viewTitle: "Couldn't show the PDF",

@@ -20,6 +20,7 @@ export const shared = {
     ok: "OK",
     retry: "Try again",
     save: "Save",
+    saveToDirectory: "Save to folder",
     share: "Share",
     today: "Today",
     undo: "Undo",
@@ -119,6 +120,7 @@ export const shared = {
   errors: {
     invalidForm: "Check the fields marked in red",
     details: "Technical details",
+    saveCancelled: "Not saved. No folder was chosen.",
     saveTitle: "Couldn't save",
     saveMessage: "Nothing was changed. Check that your phone has free storage, then try again.",
     limit: {

@@ -9,7 +9,6 @@ export const spreadsheet = {
     total: "total",
     hint: "One row for each day, with its times, hours and remark. Your notes and profile aren't in it, so it doesn't replace a backup.",
     share: "Share CSV",
-    save: "Save to folder",
     saved: "CSV file saved",
     failedTitle: "Couldn't export",
     emptyTitle: "No days to export yet",

@@ -10,7 +10,6 @@ export const backup: typeof english = {
   notes_one: "note",
   notes_other: "note",
   share: "I-share ang backup",
-  saveToPhone: "I-save sa folder",
   saved: "Na-save ang backup",
   shared: "Tiyaking dumating ang file sa pinadalhan mo",
   failedTitle: "Hindi nagawa ang backup",

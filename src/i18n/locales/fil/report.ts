@@ -40,7 +40,6 @@ export const report: typeof english = {
   preview: "Preview",
   generating: "Ginagawa ang PDF mo…",
   saved: "Na-save ang report",
-  cancelled: "Hindi na-save. Walang napiling folder.",
   failed: {
     printTitle: "Hindi nagawa ang PDF",
     viewTitle: "Hindi maipakita ang PDF",

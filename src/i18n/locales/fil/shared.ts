@@ -22,6 +22,7 @@ export const shared: typeof english = {
     ok: "OK",
     retry: "Subukan ulit",
     save: "I-save",
+    saveToDirectory: "I-save sa folder",
     share: "I-share",
     today: "Ngayon",
     undo: "I-undo",
@@ -121,6 +122,7 @@ export const shared: typeof english = {
   errors: {
     invalidForm: "Tingnan ang mga field na kulay pula",
     details: "Teknikal na detalye",
+    saveCancelled: "Hindi na-save. Walang napiling folder.",
     saveTitle: "Hindi na-save",
     saveMessage: "Walang nabago. Tingnan kung may storage pa ang phone mo, saka subukan ulit.",
     limit: {

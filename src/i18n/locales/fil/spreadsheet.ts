@@ -11,7 +11,6 @@ export const spreadsheet: typeof english = {
     total: "kabuuan",
     hint: "Isang row bawat araw, kasama ang time in, time out, oras at remark. Wala rito ang notes at profile mo, kaya hindi ito kapalit ng backup.",
     share: "I-share ang CSV",
-    save: "I-save sa folder",
     saved: "Na-save ang CSV file",
     failedTitle: "Hindi na-export",
     emptyTitle: "Wala pang araw na mae-export",
