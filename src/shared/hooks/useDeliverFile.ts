@@ -13,13 +13,14 @@ type DeliverFile = (file: OutgoingFile, method: DeliveryMethod) => Promise<boole
 /** Returns the function that saves or shares a file. iOS saves through its share sheet. */
 export function useDeliverFile(savedMessage: string): DeliverFile {
   const { t } = useTranslation();
-  const { saveToDirectory, shareFile } = useServices().fileSharer;
+  const { fileSharer } = useServices();
   const { showError, showMessage, showSuccess } = useFeedback();
 
   return async (file, method) => {
-    const outcome = await (method === "save" && saveToDirectory
-      ? saveToDirectory(file)
-      : shareFile(file));
+    const outcome =
+      method === "save" && fileSharer.saveToDirectory
+        ? await fileSharer.saveToDirectory(file)
+        : await fileSharer.shareFile(file);
     if (outcome === "saved") showSuccess(savedMessage);
     if (outcome === "cancelled") showMessage(t("errors.saveCancelled"));
     if (outcome === "unavailable") {
