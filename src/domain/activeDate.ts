@@ -1,12 +1,13 @@
 import { addDays } from "./dates";
 import { findEntry } from "./entryLookup";
+import { TAP_TOLERANCE_MINUTES } from "./plausibility";
 import { getEntryScheduledShift, getScheduledShift, isWorkday } from "./schedule";
-import { isNearerToEnd, listRecordedTimes, LONG_DAY_MINUTES } from "./shift";
-import { MINUTES_PER_DAY, MINUTES_PER_HOUR, toMinutes } from "./times";
+import { listRecordedTimes, LONG_DAY_MINUTES } from "./shift";
+import { getClockDistance, MINUTES_PER_DAY, MINUTES_PER_HOUR, toMinutes } from "./times";
 import type { ClockTime, DayEntry, LocalDate, LocalMoment, ScheduleData, WorkEntry } from "./types";
 
-/** How long after its scheduled end a night shift can be closed when no shift follows it. */
-const REST_DAY_WINDOW_MINUTES = 8 * MINUTES_PER_HOUR;
+/** How far from its scheduled end a day shift can be closed after midnight. */
+const MAX_OVERTIME_MINUTES = 5 * MINUTES_PER_HOUR;
 
 /** True when the entry's last recorded time is on the day after its date. */
 function isLastTimeOnNextDay(entry: WorkEntry, lastTime: string): boolean {
@@ -23,27 +24,35 @@ export function countMinutesSinceLastTime(entry: WorkEntry, now: LocalMoment): n
   return toMinutes(now.time) - toMinutes(lastTime) + (hasCrossedMidnight ? MINUTES_PER_DAY : 0);
 }
 
-/** True if `now` is nearer to a shift's `scheduledEnd` than to the start of today's shift. */
+function getTodayStart(data: ScheduleData, now: LocalMoment): ClockTime {
+  return listRecordedTimes(getEntryScheduledShift(data, now.date))[0] ?? now.time;
+}
+
+/** True if `now` is nearer to last night's `scheduledEnd` than to the start of today's shift. */
 function isNearScheduledEnd(
   data: ScheduleData,
   now: LocalMoment,
   scheduledEnd: ClockTime,
 ): boolean {
-  const distanceToEnd = Math.abs(toMinutes(now.time) - toMinutes(scheduledEnd));
-  const [nextStart] = listRecordedTimes(getEntryScheduledShift(data, now.date));
+  const minutesAfterEnd = toMinutes(now.time) - toMinutes(scheduledEnd);
+  const distanceToStart = Math.abs(toMinutes(now.time) - toMinutes(getTodayStart(data, now)));
+  if (Math.abs(minutesAfterEnd) < distanceToStart) return true;
+
+  // The usual start of a day without a shift must not take the night's time out.
   const todayType = findEntry(data.entries, now.date)?.type;
   const hasShiftToday = todayType ? todayType === "work" : isWorkday(data.schedule, now.date);
-  if (!nextStart || !hasShiftToday)
-    return distanceToEnd < REST_DAY_WINDOW_MINUTES || now.time < scheduledEnd;
-  return distanceToEnd < Math.abs(toMinutes(now.time) - toMinutes(nextStart));
+  return !hasShiftToday && minutesAfterEnd <= TAP_TOLERANCE_MINUTES;
 }
 
-/** True for yesterday's open day shift that has plausibly run past midnight. */
-function isInOvertime(entry: DayEntry | undefined, now: LocalMoment): boolean {
-  if (entry?.mode !== "straight" || entry.pmOut !== null) return false;
+/** True if yesterday's `entry` is an open day shift that has plausibly run past midnight. */
+function isInOvertime(data: ScheduleData, now: LocalMoment, entry: DayEntry | undefined): boolean {
+  if (entry?.mode !== "straight" || entry.pmOut !== null || !entry.scheduledShift.pmOut)
+    return false;
+  const distanceToEnd = getClockDistance(now.time, entry.scheduledShift.pmOut);
+  const distanceToStart = getClockDistance(now.time, getTodayStart(data, now));
   return (
-    countMinutesSinceLastTime(entry, now) <= LONG_DAY_MINUTES &&
-    isNearerToEnd(entry.scheduledShift, now.time)
+    distanceToEnd < Math.min(distanceToStart, MAX_OVERTIME_MINUTES) &&
+    countMinutesSinceLastTime(entry, now) <= LONG_DAY_MINUTES
   );
 }
 
@@ -58,7 +67,8 @@ export function findActiveDate(data: ScheduleData, now: LocalMoment): LocalDate 
   const { endsNextDay, pmOut: scheduledEnd } = getEntryScheduledShift(data, yesterday);
 
   function isYesterdayActive(): boolean {
-    if (!endsNextDay || scheduledEnd === null) return !hasStartedToday && isInOvertime(entry, now);
+    if (!endsNextDay || scheduledEnd === null)
+      return !hasStartedToday && isInOvertime(data, now, entry);
     if (!entry) return isWorkday(data.schedule, yesterday) && now.time < scheduledEnd;
     if (entry.mode !== "straight" || !isNearScheduledEnd(data, now, scheduledEnd)) return false;
     if (entry.pmOut === null) return countMinutesSinceLastTime(entry, now) <= MINUTES_PER_DAY;

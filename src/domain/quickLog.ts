@@ -3,14 +3,8 @@ import { addDays } from "./dates";
 import { BLANK_SHIFT } from "./defaults";
 import { createScheduledDraft, toEntryDraft } from "./entry";
 import { findEntry } from "./entryLookup";
-import {
-  calculateWorkedMinutes,
-  findNextTimeField,
-  hasLunch,
-  isNearerToEnd,
-  isUnusuallyLong,
-  listRecordedTimes,
-} from "./shift";
+import { isTimeInDoubtful } from "./plausibility";
+import { findNextTimeField, hasLunch, listRecordedTimes } from "./shift";
 import { closeStraightShift } from "./straightShift";
 import type {
   ClockTime,
@@ -25,14 +19,14 @@ import type {
 } from "./types";
 
 const MIN_MINUTES_BETWEEN_TAPS = 2;
+const MIN_LUNCH_MINUTES = 20;
 
 export type RecordingAction = "timeIn" | "lunchOut" | "lunchIn" | "timeOut";
 
 export type QuickLogResult =
   | { type: "record"; action: RecordingAction; draft: EntryDraft }
   | { type: "tooSoon"; lastTime: ClockTime }
-  /** The tap looks like a time in, and would close a shift that began with a misplaced tap. */
-  | { type: "tooLong"; date: LocalDate; minutes: number }
+  | { type: "doubtfulTimeIn"; date: LocalDate }
   | { type: "complete"; date: LocalDate }
   | { type: "dayOff"; entry: DayOffEntry };
 
@@ -60,15 +54,11 @@ function createLaterTapDraft(entry: WorkEntry, field: TimeFieldName, time: Clock
   return { ...draft, shift };
 }
 
-/** A half day is complete after its morning, unless the trainee returns after the usual lunch. */
-function findFieldToRecord(
-  schedule: Schedule,
-  entry: WorkEntry,
-  time: ClockTime,
-): TimeFieldName | null {
+/** Just after a half day, a tap is a repeat and not the start of an unscheduled afternoon. */
+function findFieldToRecord(entry: WorkEntry, now: LocalMoment): TimeFieldName | null {
   const field = findNextTimeField(entry);
   const isHalfDayOver = field === "pmIn" && entry.scheduledShift.pmOut === null;
-  return isHalfDayOver && (schedule.pmIn === null || time < schedule.pmIn) ? null : field;
+  return isHalfDayOver && countMinutesSinceLastTime(entry, now) < MIN_LUNCH_MINUTES ? null : field;
 }
 
 function rejectRepeatedTap(entry: WorkEntry, now: LocalMoment): QuickLogResult | null {
@@ -91,25 +81,14 @@ export function resolveQuickLogTap(data: ScheduleData, now: LocalMoment): QuickL
   }
   if (entry.type !== "work") return { type: "dayOff", entry };
 
-  const field = findFieldToRecord(data.schedule, entry, now.time);
+  const field = findFieldToRecord(entry, now);
   if (!field) return { type: "complete", date };
   const rejection = rejectRepeatedTap(entry, now);
   if (rejection) return rejection;
 
   const draft = createLaterTapDraft(entry, field, now.time);
-  const { mode, scheduledShift } = entry;
-  if (
-    mode === "straight" &&
-    isUnusuallyLong(draft.shift, scheduledShift) &&
-    !isNearerToEnd(scheduledShift, now.time)
-  ) {
-    return { type: "tooLong", date, minutes: calculateWorkedMinutes(draft.shift) };
-  }
-  return {
-    type: "record",
-    action: getRecordingAction(entry, field),
-    draft,
-  };
+  if (isTimeInDoubtful(draft.shift, entry.scheduledShift)) return { type: "doubtfulTimeIn", date };
+  return { type: "record", action: getRecordingAction(entry, field), draft };
 }
 
 /** Names the next accepted tap, for the button. Null on a Holiday or Absent day. */
@@ -120,6 +99,6 @@ export function getNextQuickLogAction(
   const entry = findEntry(data.entries, findActiveDate(data, now));
   if (!entry) return "timeIn";
   if (entry.type !== "work") return null;
-  const field = findFieldToRecord(data.schedule, entry, now.time);
+  const field = findFieldToRecord(entry, now);
   return field ? getRecordingAction(entry, field) : "viewDay";
 }

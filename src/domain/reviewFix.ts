@@ -1,15 +1,16 @@
 import { proposeCompleteDay, type DayProposal } from "./dayProposal";
+import { isUnusuallyLong } from "./plausibility";
 import { findShiftProblem } from "./review";
-import { extractShift, isUnusuallyLong, listRecordedTimes, listUnpairedBlankFields } from "./shift";
+import { extractShift, listRecordedTimes, listUnpairedBlankFields } from "./shift";
 import { isValidShift } from "./shiftValidation";
 import { closeStraightShift } from "./straightShift";
 import type { RecordedShift } from "./types";
 
-/** For a day that has only its morning time in. */
+/** Treats a split day that has only its time in as if it had been tapped at the scheduled end. */
 function proposeRestOfDay(recorded: RecordedShift): DayProposal | null {
-  if (listRecordedTimes(recorded).length > 1) return null;
+  if (recorded.mode !== "split" || listRecordedTimes(recorded).length > 1) return null;
   const proposal = proposeCompleteDay({ ...recorded, amOut: recorded.scheduledShift.pmOut });
-  if (!proposal || recorded.mode !== "split") return null;
+  if (!proposal) return null;
   return { shift: proposal.shift, suggestedFields: [...proposal.suggestedFields, "pmOut"] };
 }
 
@@ -35,7 +36,14 @@ export function proposeReviewFix(recorded: RecordedShift): DayProposal | null {
 
   function isUsable({ shift }: DayProposal): boolean {
     const isComplete = listUnpairedBlankFields(shift).length === 0;
-    return isComplete && isValidShift(shift) && !isUnusuallyLong(shift, recorded.scheduledShift);
+    const isNightInvented =
+      shift.endsNextDay && !recorded.endsNextDay && !recorded.scheduledShift.endsNextDay;
+    return (
+      isComplete &&
+      !isNightInvented &&
+      isValidShift(shift) &&
+      !isUnusuallyLong(shift, recorded.scheduledShift)
+    );
   }
 
   const proposals = [

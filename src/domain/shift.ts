@@ -1,4 +1,4 @@
-import { getClockDistance, MINUTES_PER_DAY, MINUTES_PER_HOUR, toMinutes } from "./times";
+import { MINUTES_PER_DAY, MINUTES_PER_HOUR, toMinutes } from "./times";
 import {
   TIME_FIELDS,
   type ClockTime,
@@ -7,6 +7,7 @@ import {
   type TimeFieldName,
 } from "./types";
 
+/** Longer than almost any real training day. */
 export const LONG_DAY_MINUTES = 14 * MINUTES_PER_HOUR;
 
 export interface SessionFields {
@@ -99,16 +100,4 @@ export function hasLunch(shift: Shift): shift is Shift & { amOut: ClockTime; pmI
 
 export function isSameShift(left: Shift, right: Shift): boolean {
   return JSON.stringify(extractShift(left)) === JSON.stringify(extractShift(right));
-}
-
-/** True for a length that is more likely a missed tap or a wrong AM or PM than real work. */
-export function isUnusuallyLong(shift: Shift, scheduledShift: Shift): boolean {
-  const minutes = calculateWorkedMinutes(shift);
-  return minutes > LONG_DAY_MINUTES && minutes > 1.25 * calculateWorkedMinutes(scheduledShift);
-}
-
-/** True if `time` is nearer to the last time of a scheduled shift than to its first. */
-export function isNearerToEnd(scheduledShift: Shift, time: ClockTime): boolean {
-  const distances = listRecordedTimes(scheduledShift).map((other) => getClockDistance(time, other));
-  return (distances.at(-1) ?? 0) < (distances[0] ?? 0);
 }

@@ -53,6 +53,14 @@ describe("Quick Log", () => {
     expect(getControl("Undo")).toBeOnTheScreen();
   });
 
+  it("opens the editor when the time in looks like last night's time out", async () => {
+    await renderApp({ logbook: buildLogbook({ schedule: NIGHT_SCHEDULE }) });
+
+    await pressQuickLogAt("2027-01-12T06:02", "2027-01-12T22:00");
+
+    expect(getControl("Shift time in, 6:02 AM")).toBeVisible();
+  });
+
   it("names the break that it takes off", async () => {
     await renderApp({
       logbook: buildLogbook({

@@ -68,6 +68,15 @@ describe("proposeReviewFix", () => {
     });
   });
 
+  it("suggests no night shift on a day schedule", () => {
+    expect(
+      proposeReviewFix({
+        ...buildStraightShift("23:00", null),
+        scheduledShift: buildStraightShift("06:00", "12:00"),
+      }),
+    ).toBeNull();
+  });
+
   it("suggests no shift of almost 24 hours on a night schedule", () => {
     expect(
       proposeReviewFix({ ...buildStraightShift("06:02", null), scheduledShift: NIGHT_SHIFT }),

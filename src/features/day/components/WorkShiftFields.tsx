@@ -3,8 +3,9 @@ import { useTranslation } from "react-i18next";
 
 import type { DayProposal } from "@/src/domain/dayProposal";
 import { formatDuration } from "@/src/domain/formatFigures";
+import { isUnusuallyLong } from "@/src/domain/plausibility";
 import { proposeReviewFix } from "@/src/domain/reviewFix";
-import { calculateWorkedMinutes, isUnusuallyLong } from "@/src/domain/shift";
+import { calculateWorkedMinutes } from "@/src/domain/shift";
 import { isValidShift, validateShift } from "@/src/domain/shiftValidation";
 import type { Shift } from "@/src/domain/types";
 import { AlertBanner } from "@/src/shared/components/AlertBanner";

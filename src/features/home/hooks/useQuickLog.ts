@@ -52,8 +52,8 @@ export function useQuickLog(): QuickLog {
         return trySave(() => saveTap(result.draft, result.action, formatTime(now.time)));
       case "tooSoon":
         return updateMessage(t("home.alreadyLogged", { time: formatTime(result.lastTime) }));
-      case "tooLong":
-        showMessage(t("home.tooLong", { duration: formatDuration(result.minutes) }));
+      case "doubtfulTimeIn":
+        showMessage(t("home.doubtfulTimeIn"));
         return openDayEditor(result.date);
       case "dayOff":
         return showMessage(t("home.dayOffBlocked", { type: t(`entryType.${result.entry.type}`) }));

@@ -38,7 +38,7 @@ export const home = {
     timeOut: "Timed out at {{time}}",
   },
   breakTaken: "{{duration}} break taken off",
-  tooLong: "Not logged: that would be a {{duration}} shift. Check your time in.",
+  doubtfulTimeIn: "Not logged. Your time in looks like a time out, so check it first.",
   alreadyLogged: "You already logged {{time}}",
   dayOffBlocked: "Today is marked {{type}}. Tap + and change it to Work to log hours.",
 };

@@ -40,7 +40,7 @@ export const home: typeof english = {
     timeOut: "Nag-time out nang {{time}}",
   },
   breakTaken: "ibinawas ang {{duration}} na break",
-  tooLong: "Hindi na-log: aabot iyon sa {{duration}}. Tingnan ang time in mo.",
+  doubtfulTimeIn: "Hindi na-log. Mukhang time out ang time in mo, kaya tingnan muna.",
   alreadyLogged: "Na-log mo na ang {{time}}",
   dayOffBlocked: "{{type}} ang marka ngayon. I-tap ang + at gawing Pasok para makapag-log.",
 };
