@@ -14,11 +14,14 @@ type Patterns<Value> = [Value, RegExp][];
 
 const MAX_LABEL_LENGTH = 80;
 
+const DATE_WORD = /\b(date|petsa)\b/;
+
 // In each list, the first match wins.
 const FIELD_PATTERNS: Patterns<NamedField> = [
   ["endsNextDay", /\b(next day|overnight)\b/],
   ["isOvertimeApproved", /\b(overtime|ot) approved\b/],
-  ["date", /\b(date|petsa)\b|^(days?|araw)$/],
+  ["date", DATE_WORD],
+  ["date", /^(days?|araw)$/],
   ["remark", /\b(remark|note|task|activit|accomplishment|description|comment|gawain)/],
   ["type", /\b(type|status|attendance)\b/],
   ["mode", /\bmode\b/],
@@ -64,4 +67,9 @@ export function interpretLabel(label: string): LabelMeaning {
     return { field: null, direction: null, session: "lunch" };
   const namesTime = /\b(time|am|pm) (in|out)\b|\b(in|out)$/.test(words);
   return { field: namesTime ? null : field, direction, session };
+}
+
+/** False for "Day", whose column may hold a weekday or a running count. */
+export function hasDateWord(label: string): boolean {
+  return DATE_WORD.test(toWords(label));
 }

@@ -1,8 +1,7 @@
 import { calculateCreditedMinutes } from "../credit";
-import { createEntry } from "../entry";
+import { previewEntry } from "../entry";
 import { findEntry } from "../entryLookup";
 import { MAX_ENTRY_COUNT } from "../limits";
-import { getEntryScheduledShift } from "../schedule";
 import { MINUTES_PER_TENTH_HOUR } from "../times";
 import { calculateProgress, calculateTotals } from "../totals";
 import type { DayEntry, EntryDraft, Logbook } from "../types";
@@ -45,8 +44,7 @@ export function planDay(day: SheetDay, mapping: ColumnMapping, logbook: Logbook)
     draft.isOvertimeApproved = loggedEntry.isOvertimeApproved;
   }
 
-  const scheduledShift = getEntryScheduledShift(logbook, draft.date);
-  const entry = createEntry(draft, { scheduledShift, id: "", createdAt: "", updatedAt: "" });
+  const entry = previewEntry(draft, logbook);
   const creditedMinutes = calculateCreditedMinutes(entry, logbook.settings);
   const matchesSheet = [entry.minutes, creditedMinutes].some(
     (minutes) => Math.abs(minutes - (sheetMinutes ?? minutes)) <= ROUNDING_TOLERANCE_MINUTES,

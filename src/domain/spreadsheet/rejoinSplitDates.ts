@@ -1,3 +1,4 @@
+import { hasDateWord } from "./columnLabel";
 import { parseDateCell } from "./dateCell";
 import type { SheetRow } from "./parseCsv";
 
@@ -22,7 +23,7 @@ function findMonthAndDayIndex(cells: string[]): number {
 /** Rejoins `Jan 11, 2027` or `Monday, Jan 11, 2027` that was typed without quotes, and so was split. */
 export function rejoinSplitDates(rows: SheetRow[], labels: string[]): SheetRow[] {
   if (labels.some((label) => /year|taon/i.test(label))) return rows;
-  const dateIndex = labels.findIndex((label) => /date|petsa/i.test(label));
+  const dateIndex = labels.findIndex(hasDateWord);
 
   return rows.map((row) => {
     const index = findMonthAndDayIndex(row.cells);

@@ -1,8 +1,8 @@
 import { MINUTES_PER_DAY, MINUTES_PER_HOUR, toMinutes } from "../times";
 import { TIME_FIELDS, type TimeFieldName } from "../types";
-import type { TimeCell } from "./timeCell";
+import type { ParsedTime } from "./timeCell";
 
-export interface WrittenTime extends TimeCell {
+export interface WrittenTime extends ParsedTime {
   field: TimeFieldName;
   /** True in the afternoon's columns, but not in the plain time out of a two-column sheet. */
   isInAfternoonColumn: boolean;

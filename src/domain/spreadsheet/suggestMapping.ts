@@ -1,4 +1,4 @@
-import { interpretLabel } from "./columnLabel";
+import { hasDateWord, interpretLabel } from "./columnLabel";
 import {
   assignColumn,
   OPTIONAL_FIELDS,
@@ -30,8 +30,7 @@ function findDateColumn(columns: LabelledColumn[]): SheetColumn | undefined {
   return (
     labelledColumns.find(({ values }) => values.some(isEvidentDate)) ??
     columns.find((column) => hasMostly(column, isEvidentDate)) ??
-    // "Day" beside "Date" holds a weekday or a running count.
-    labelledColumns.find(({ label }) => /date|petsa/i.test(label)) ??
+    labelledColumns.find(({ label }) => hasDateWord(label)) ??
     labelledColumns[0]
   );
 }

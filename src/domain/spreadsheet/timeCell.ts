@@ -1,6 +1,6 @@
 import { MINUTES_PER_HOUR } from "../times";
 
-export interface TimeCell {
+export interface ParsedTime {
   /** Minutes since midnight, as written: `5:00` is 300. */
   minutes: number;
   /** "unstated" is an hour from 1 to 12 without AM or PM, which can be in either half of the day. */
@@ -21,13 +21,13 @@ export function isBlankCell(cell: string): boolean {
 }
 
 /** Parses `17:00`, `17:00:00`, `5:00 PM`, `5pm`, `12 NN`, `1700H` or `5`. Drops seconds. */
-export function parseTimeCell(cell: string): TimeCell | null {
+export function parseTimeCell(cell: string): ParsedTime | null {
   const match = TIME.exec(cell.trim().toLowerCase());
   if (!match) return null;
   const [, hourText, separator, minuteText, suffixText = ""] = match;
   const hour = Number(hourText);
   const suffix = suffixText.replace(/[.\s]/g, "");
-  const createCell = (hourOfDay: number, clock: TimeCell["clock"]): TimeCell => ({
+  const createCell = (hourOfDay: number, clock: ParsedTime["clock"]): ParsedTime => ({
     minutes: hourOfDay * MINUTES_PER_HOUR + Number(minuteText ?? 0),
     clock,
   });
