@@ -27,6 +27,10 @@ it("reads the days of a clean file", () => {
 it.each([
   ["a two-row header, titles and a total", readCsvFixture("two-row-header.csv")],
   ["cells typed without quotes", readCsvFixture("typed.csv")],
+  [
+    "a date and times above a two-row header",
+    `Start;2027-01-04;8:00;17:00\n${readCsvFixture("two-row-header.csv")}`,
+  ],
   ["tabs", CLEAN_CSV.replace(/,(?! )/g, "\t")],
   ["a space after each delimiter", CLEAN_CSV.replace(/,(?! )/g, ", ")],
   ["a sep= line", `sep=;\n${CLEAN_CSV.replace(/,(?! )/g, ";")}`],
@@ -50,6 +54,16 @@ it.each([
 ])("tells the year from the time in of %j", (row) => {
   expect(importDrafts(`Date,In,Out,Notes\n${row}`, { year: 2027 })).toMatchObject([
     { date: "2027-01-11", shift: { amIn: "20:00", pmOut: "06:00" } },
+  ]);
+});
+
+it.each([
+  "Start date,2027-01-04,8:00 AM,5:00 PM",
+  "Start date,End date,Required hours,Total hours,Status",
+  "Start,End,Required hours,Total hours,Status",
+])("reads %j above the header as a title", (title) => {
+  expect(importDrafts(`${title}\nDate,In,Out,Break\n2027-01-11,8:00,17:00,60`)).toMatchObject([
+    { date: "2027-01-11", shift: { breakMinutes: 60 } },
   ]);
 });
 
