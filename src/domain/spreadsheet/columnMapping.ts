@@ -1,5 +1,6 @@
 import { TIME_FIELDS } from "../types";
 import type { SheetRow } from "./parseCsv";
+import { isBlankCell } from "./timeCell";
 
 export const MAIN_FIELDS = ["date", ...TIME_FIELDS] as const;
 /** "hours" is the sheet's own total for the day. It is compared with the times, and never saved. */
@@ -47,4 +48,11 @@ export function assignColumn(
 export function getCell({ cells }: SheetRow, mapping: ColumnMapping, field: ImportField): string {
   const columnIndex = mapping[field];
   return columnIndex === undefined ? "" : (cells[columnIndex] ?? "");
+}
+
+/** Returns the cells of the time columns that are not blank, in field order. */
+export function listTimeCells(row: SheetRow, mapping: ColumnMapping): string[] {
+  return TIME_FIELDS.map((field) => getCell(row, mapping, field)).filter(
+    (cell) => !isBlankCell(cell),
+  );
 }

@@ -52,9 +52,20 @@ function parseSingleNumber(digits: string): DateParts | null {
   return createParts(year, Number(month), day);
 }
 
+/** Returns 1 to 12 for a lowercase month name or its abbreviation. */
+export function parseMonthName(word: string): number | null {
+  const index = MONTH_NAMES.findIndex((names) => names.some((name) => name.startsWith(word)));
+  return word.length < 3 || index === -1 ? null : index + 1;
+}
+
+/** Converts a month number to its name, and returns any other `cell` unchanged. */
+export function toMonthName(cell: string): string {
+  return MONTH_NAMES[Number(cell) - 1]?.[0] ?? cell;
+}
+
 function parseWithMonthName(word: string, [first, second]: string[]): DateParts | null {
-  if (word.length < 3) return null;
-  const month = MONTH_NAMES.findIndex((names) => names.some((name) => name.startsWith(word))) + 1;
+  const month = parseMonthName(word);
+  if (month === null) return null;
   return first?.length === 4
     ? createParts(first, month, second)
     : createParts(second, month, first);

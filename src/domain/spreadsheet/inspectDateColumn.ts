@@ -1,5 +1,6 @@
+import { toDayjs } from "../dates";
 import type { DateRange, LocalDate } from "../types";
-import { type ColumnMapping } from "./columnMapping";
+import { getCell, listTimeCells, type ColumnMapping } from "./columnMapping";
 import { parseDateCell, type DateOrder, type DateParts } from "./dateCell";
 import { toExcerpt } from "./excerpt";
 import { listDateCells } from "./listDateCells";
@@ -17,7 +18,17 @@ export interface DateColumn {
   example: string;
 }
 
+type OrderedCells = Pick<DateColumn, "cells" | "orders">;
 type Reading = (DateParts | null)[];
+
+/** An order is doubtful when its dates span this many times as long as in the other order. */
+const DOUBTFUL_SPAN_RATIO = 3;
+/** Any year serves to measure the span of dates that have none. */
+const SPAN_YEAR = 2024;
+
+function readCells(cells: string[], order: DateOrder): Reading {
+  return cells.map((cell) => parseDateCell(cell, order));
+}
 
 function countYears(reading: Reading): number {
   return new Set(reading.flatMap((parts) => parts?.year ?? [])).size;
@@ -28,21 +39,41 @@ function hasExclusiveDate(reading: Reading, otherReading: Reading): boolean {
   return reading.some((parts, index) => parts !== null && parts.day <= 31 && !otherReading[index]);
 }
 
-/** Finds what the whole column settles: one `1/13/2027` makes every date month first. */
+function countSpanDays(cells: string[], order: DateOrder): number {
+  const span = findDateSpan({ cells, orders: [order] }, { year: SPAN_YEAR });
+  return span ? toDayjs(span.to).diff(toDayjs(span.from), "day") : 0;
+}
+
+/** Returns the only order that reads all of `cells`, unless a typo may be its evidence. */
+function findEvidentOrder(cells: string[]): DateOrder | null {
+  const monthFirst = readCells(cells, "monthFirst");
+  const dayFirst = readCells(cells, "dayFirst");
+  const needsMonthFirst = hasExclusiveDate(monthFirst, dayFirst);
+  if (needsMonthFirst === hasExclusiveDate(dayFirst, monthFirst)) return null;
+
+  const order = needsMonthFirst ? "monthFirst" : "dayFirst";
+  const otherOrder = needsMonthFirst ? "dayFirst" : "monthFirst";
+  const sharedCells = cells.filter((_, index) => monthFirst[index] && dayFirst[index]);
+  const maxSpanDays = countSpanDays(sharedCells, otherOrder) * DOUBTFUL_SPAN_RATIO;
+  return countSpanDays(sharedCells, order) > maxSpanDays ? null : order;
+}
+
+/** Finds what the whole column settles: a day dated `1/13/2027` makes every date month first. */
 export function inspectDateColumn(sheet: Sheet, mapping: ColumnMapping): DateColumn {
   const cells = listDateCells(sheet, mapping);
-  const readColumn = (order: DateOrder): Reading => cells.map((cell) => parseDateCell(cell, order));
-  const monthFirst = readColumn("monthFirst");
-  const dayFirst = readColumn("dayFirst");
-  const yearFirst = readColumn("yearFirst");
+  const monthFirst = readCells(cells, "monthFirst");
+  const dayFirst = readCells(cells, "dayFirst");
+  const yearFirst = readCells(cells, "yearFirst");
   const yearLast = monthFirst.map((parts, index) => parts ?? dayFirst[index] ?? null);
 
   const ambiguousCell = cells.find((_, index) => monthFirst[index]?.day !== dayFirst[index]?.day);
-  const needsMonthFirst = hasExclusiveDate(monthFirst, dayFirst);
-  const needsDayFirst = hasExclusiveDate(dayFirst, monthFirst);
-  const orders: DateOrder[] = [];
-  if (needsMonthFirst || !needsDayFirst) orders.push("monthFirst");
-  if (needsDayFirst || (!needsMonthFirst && ambiguousCell)) orders.push("dayFirst");
+  const isDayRow = sheet.rows.map(
+    (row) => listTimeCells(row, mapping).length > 0 || getCell(row, mapping, "type") !== "",
+  );
+  const order = ambiguousCell
+    ? findEvidentOrder(cells.filter((_, index) => isDayRow[index]))
+    : "monthFirst";
+  const orders: DateOrder[] = order ? [order] : ["monthFirst", "dayFirst"];
   // With the year last, `27-01-11` and `27-01-12` would be a year apart.
   if (!hasExclusiveDate(yearLast, yearFirst) && countYears(yearFirst) < countYears(yearLast)) {
     orders.push("yearFirst");
@@ -62,12 +93,12 @@ export function needsAnswer({ orders, missingPart }: DateColumn, answers: DateAn
 }
 
 /** Returns the date of each row, or null. */
-export function readDateColumn(column: DateColumn, answers: DateAnswers): (LocalDate | null)[] {
+export function readDateColumn(column: OrderedCells, answers: DateAnswers): (LocalDate | null)[] {
   return resolveDates(column.cells, { ...answers, order: answers.order ?? column.orders[0] });
 }
 
 /** Returns the earliest and the latest date that `answers` would give, to show beside a choice. */
-export function findDateSpan(column: DateColumn, answers: DateAnswers): DateRange | null {
+export function findDateSpan(column: OrderedCells, answers: DateAnswers): DateRange | null {
   const dates = readDateColumn(column, answers)
     .filter((date) => date !== null)
     .sort();

@@ -1,6 +1,7 @@
 import { BLANK_SHIFT } from "../defaults";
 import { isFutureWork } from "../entry";
 import { entryDraftSchema } from "../schemas";
+import { MINUTES_PER_DAY } from "../times";
 import type { EntryDraft, LocalDate } from "../types";
 import { getCell, type ColumnMapping, type ImportField } from "./columnMapping";
 import { isEvidentDate } from "./dateCell";
@@ -10,6 +11,7 @@ import { parseRowCells, type RowCells } from "./parseRowCells";
 import type { Sheet } from "./readSheet";
 import { readShift, type ShiftMark, type TimeLayout } from "./readShift";
 import { isBlankCell } from "./timeCell";
+import { isTotalLabel, isTotalRow } from "./totalRow";
 import { parseDayLabel, type DayLabel } from "./valueCells";
 
 export type RowProblem =
@@ -37,8 +39,6 @@ export interface RowContext extends TimeLayout {
   today: LocalDate;
 }
 
-const TOTAL_LABEL = /^\W*(\w+ ){0,2}((sub)?totals?|sum|kabuuan)\b/i;
-
 function rejectRow(problem: RowProblem): RowReading {
   return { status: "unreadable", problem };
 }
@@ -49,9 +49,14 @@ function rejectCell(row: SheetRow, mapping: ColumnMapping, field: ImportField): 
 
 function readUndatedRow(row: SheetRow, cells: RowCells, mapping: ColumnMapping): RowReading {
   const dateCell = getCell(row, mapping, "date").trim();
-  const isTotal = cells.times.length < 2 && row.cells.some((cell) => TOTAL_LABEL.test(cell));
+  const isTotal = cells.times.length < 2 && row.cells.some(isTotalLabel);
   const label = cells.typeLabel ?? cells.timeLabel;
-  const resemblesDate = /\d[-/.]\d+[-/.]\d/.test(dateCell) || isEvidentDate(dateCell);
+  const sheetMinutes = cells.sheetMinutes ?? 0;
+  const hasHoursOfOneDay = sheetMinutes > 0 && sheetMinutes < MINUTES_PER_DAY;
+  const resemblesDate =
+    /\d[-/.]\d+[-/.]\d/.test(dateCell) ||
+    isEvidentDate(dateCell) ||
+    (hasHoursOfOneDay && /\d/.test(dateCell));
   const resemblesDay = cells.times.length > 0 || (label ? label !== "restDay" : resemblesDate);
   if (isTotal || !resemblesDay) return { status: "skipped" };
 
@@ -77,6 +82,7 @@ function validateDay(day: Omit<DayReading, "status">, today: LocalDate): RowRead
 /** `date` is null when the row's date cell is blank or unreadable. */
 export function readRow(row: SheetRow, date: LocalDate | null, context: RowContext): RowReading {
   const { sheet, mapping, today } = context;
+  if (isTotalRow(row, mapping)) return { status: "skipped" };
   const cells = parseRowCells(row, sheet, mapping);
   if (date === null) return readUndatedRow(row, cells, mapping);
   if (cells.isMisaligned) return rejectRow({ kind: "misaligned" });

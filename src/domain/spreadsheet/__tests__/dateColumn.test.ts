@@ -1,4 +1,4 @@
-import { importDrafts, openCsv, readCsvFixture } from "@/test/importCsv";
+import { importDrafts, listRowProblems, openCsv, readCsvFixture } from "@/test/importCsv";
 
 import { findDateSpan, needsAnswer, readDateColumn } from "../inspectDateColumn";
 
@@ -25,6 +25,19 @@ describe("day and month order", () => {
     ],
   ])("%j allows %j", (cells, orders) => {
     expect(inspectCells(...cells).orders).toEqual(orders);
+  });
+
+  it.each(["1-15,,Total,27", "3/20,,"])("takes no evidence from %j, which is not a day", (row) => {
+    const { dateColumn } = openCsv(`Date,In,Out,Hours\n01/02/2027,8:00,17:00,9\n${row}`);
+
+    expect(dateColumn.orders).toEqual(["monthFirst", "dayFirst"]);
+  });
+
+  it("asks when a typo would spread one week over months", () => {
+    expect(inspectCells("2/1", "2/2", "2/3", "22/4", "2/5").orders).toEqual([
+      "monthFirst",
+      "dayFirst",
+    ]);
   });
 
   it("asks nothing when both orders give the same dates", () => {
@@ -103,6 +116,20 @@ describe("day numbers", () => {
     );
 
     expect(readDateColumn(dateColumn, {})).toEqual(["2027-01-11", "2027-02-12", "2027-02-15"]);
+  });
+
+  it("reads a number in the Month column as the month", () => {
+    expect(importDrafts("Month,Day,Year,In,Out\n2,1,2027,8:00,17:00")).toMatchObject([
+      { date: "2027-02-01" },
+    ]);
+  });
+
+  it("reports the rows under the heading of a second month", () => {
+    const text = "Day,In,Out\nJanuary\n11,8:00,17:00\nFebruary\n15,8:00,17:00";
+
+    expect(listRowProblems(text, { month: "2027-01" })).toEqual([
+      { rowNumber: 5, kind: "noMonth" },
+    ]);
   });
 
   it("gives no date to the rows of a second month", () => {

@@ -21,6 +21,7 @@ it.each([
 it.each([
   ["2027-02-30,8:00,17:00", { kind: "invalidCell", field: "date", value: "2027-02-30" }],
   ["Jam 11,ABSENT", { kind: "invalidCell", field: "date", value: "Jam 11" }],
+  ["Jann 12,,,,,8", { kind: "invalidCell", field: "date", value: "Jann 12" }],
   [",8:00,17:00", { kind: "noDate" }],
   [",8:00,17:00,,Total inventory count", { kind: "noDate" }],
   ["2027-01-11,8:00,5:7O", { kind: "invalidCell", field: "pmOut", value: "5:7O" }],

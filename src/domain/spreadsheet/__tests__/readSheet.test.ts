@@ -40,6 +40,8 @@ it.each([
   ["both CRLF and LF", CLEAN_CSV.replace("\n", "\r\n")],
   ["seconds", CLEAN_CSV.replace(/\d\d:\d\d/g, "$&:00")],
   ["a repeated header", CLEAN_CSV.replace("2027-01-14", `${CLEAN_CSV.split("\n")[0]}\n$&`)],
+  ["a total beside a date", `${CLEAN_CSV}2027-01-15,Total,45:00`],
+  ["totals that resemble times", `${CLEAN_CSV}TOTAL HOURS,9,9`],
   ["a total under the last time", `${CLEAN_CSV}Total hours,,,,24:45,,`],
 ])("reads the same days from a file with %s", (_, text) => {
   expect(importDrafts(text)).toEqual(importDrafts(CLEAN_CSV));
@@ -65,6 +67,28 @@ it.each([
   expect(importDrafts(`${title}\nDate,In,Out,Break\n2027-01-11,8:00,17:00,60`)).toMatchObject([
     { date: "2027-01-11", shift: { breakMinutes: 60 } },
   ]);
+});
+
+describe("a number after an unquoted month and day", () => {
+  it.each([
+    "Date,In,Out,Notes\nJan 13, 2027,0800,-",
+    "Date,In,Out,Remarks (school year)\nJan 13, 2027,8:00,17:00",
+    'Day, Date, In, Out\nWed, "Jan 13, 2027", 8:00, 17:00',
+  ])("is the year in %j", (text) => {
+    expect(importDrafts(text)).toMatchObject([{ date: "2027-01-13", shift: { amIn: "08:00" } }]);
+  });
+
+  it("stays in its own Year column", () => {
+    expect(importDrafts("Date,Year,In,Out\nJan 13,2027,8:00,17:00", { year: 2027 })).toMatchObject([
+      { shift: { amIn: "08:00" } },
+    ]);
+  });
+
+  it("is a time when other rows have a time there", () => {
+    const drafts = importDrafts("Date,In,Out\nJan 12,1958,0600\nJan 13,2027,-", { year: 2027 });
+
+    expect(drafts.map(({ shift }) => shift.amIn)).toEqual(["19:58", "20:27"]);
+  });
 });
 
 it("keeps the first row of a file without a header", () => {
