@@ -5,7 +5,7 @@ import type { Sheet } from "./readSheet";
 import type { ShiftCells } from "./readShift";
 import { parseRemarkCell } from "./remarkCell";
 import type { WrittenTime } from "./resolveTimes";
-import { isBlankCell, isEvidentTime, parseTimeCell } from "./timeCell";
+import { isBlankCell, isEvidentTime, isZeroCell, parseTimeCell } from "./timeCell";
 import {
   parseBooleanCell,
   parseBreakCell,
@@ -21,6 +21,8 @@ export interface RowCells extends ShiftCells {
   typeLabel: DayLabel | null;
   /** From a word written in the time columns. */
   timeLabel: DayLabel | null;
+  /** True when a `0` or `0:00` was left out of `times`. */
+  hasZeroTime: boolean;
   isOvertimeApproved: boolean;
   /** The sheet's own total for the day. */
   sheetMinutes: number | null;
@@ -73,9 +75,15 @@ export function parseRowCells(row: SheetRow, sheet: Sheet, mapping: ColumnMappin
     return value;
   }
 
+  const mode = parseField("mode", parseModeCell);
+  // An exported row states its mode, and its `0:00` is midnight.
+  const zeroFields = mode
+    ? []
+    : TIME_FIELDS.filter((field) => isZeroCell(getCell(row, mapping, field)));
   const times: WrittenTime[] = [];
   let timeLabel: DayLabel | null = null;
   for (const field of TIME_FIELDS) {
+    if (zeroFields.includes(field)) continue;
     const value = parseField(field, (cell) => parseTimeCell(cell) ?? parseDayLabel(cell));
     const isInAfternoonColumn =
       mapping.pmIn !== undefined && (field === "pmIn" || field === "pmOut");
@@ -88,7 +96,8 @@ export function parseRowCells(row: SheetRow, sheet: Sheet, mapping: ColumnMappin
     times,
     timeLabel,
     typeLabel: parseDayLabel(getCell(row, mapping, "type")),
-    mode: parseField("mode", parseModeCell),
+    hasZeroTime: zeroFields.length > 0,
+    mode,
     endsNextDay: parseField("endsNextDay", parseBooleanCell),
     breakMinutes: parseField("breakMinutes", (cell) => parseBreakCell(cell, breakLabel)) ?? 0,
     isOvertimeApproved: parseField("isOvertimeApproved", parseBooleanCell) ?? false,

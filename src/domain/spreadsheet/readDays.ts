@@ -1,10 +1,9 @@
 import { compareEntries } from "../ordering";
-import { TIME_FIELDS, type LocalDate } from "../types";
-import { getCell, hasSessionColumns, type ColumnMapping } from "./columnMapping";
+import type { LocalDate } from "../types";
+import { hasSessionColumns, type ColumnMapping } from "./columnMapping";
 import type { SheetRow } from "./parseCsv";
 import { readRow, type DayReading, type RowContext, type RowProblem } from "./readRow";
 import type { Sheet } from "./readSheet";
-import { parseTimeCell } from "./timeCell";
 
 export interface SheetDay extends DayReading {
   row: SheetRow;
@@ -30,14 +29,6 @@ interface ReadDaysOptions {
   today: LocalDate;
 }
 
-function has24HourTime(row: SheetRow, mapping: ColumnMapping): boolean {
-  return TIME_FIELDS.some((field) => {
-    const time = parseTimeCell(getCell(row, mapping, field));
-    // A formula shows an empty time as `0:00` on either clock.
-    return time?.clock === "24-hour" && time.minutes > 0;
-  });
-}
-
 /** Identical rows count once. Rows that disagree are all unreadable, because either may be right. */
 function addDaysOfDate(result: SheetDays, [firstDay, ...laterDays]: SheetDay[]): void {
   if (!firstDay) return;
@@ -61,7 +52,6 @@ export function readDays(sheet: Sheet, { mapping, dates, today }: ReadDaysOption
     mapping,
     today,
     hasSessionColumns: hasSessionColumns(mapping),
-    uses24HourClock: sheet.rows.some((row, index) => dates[index] && has24HourTime(row, mapping)),
   };
   const result: SheetDays = { days: [], unreadableRows: [], skippedRows: [...sheet.titleRows] };
   const daysByDate = new Map<LocalDate, SheetDay[]>();

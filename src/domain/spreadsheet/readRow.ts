@@ -16,7 +16,7 @@ import { parseDayLabel, type DayLabel } from "./valueCells";
 
 export type RowProblem =
   | { kind: "noDate" | "noMonth" | "misaligned" }
-  | { kind: "noTimes" | "timeOrder" | "dayOffWithTimes" | "breakInSplitDay" }
+  | { kind: "noTimes" | "timeOrder" | "dayOffWithTimes" | "zeroTime" }
   | { kind: "invalidCell"; field: ImportField; value: string }
   | { kind: "duplicateDate"; otherRowNumber: number }
   /** `message` is a `ValidationCode`, or a message of zod's own. */
@@ -101,11 +101,10 @@ export function readRow(row: SheetRow, date: LocalDate | null, context: RowConte
 
   const isRemarkedAbsent = !hasTypeCell && remark.toLowerCase() === "absent";
   if (cells.typeLabel || isRemarkedAbsent) return rejectRow({ kind: "dayOffWithTimes" });
+  // A zero that leaves a time unpaired may be midnight or a missed time.
+  if (cells.hasZeroTime && cells.times.length % 2 === 1) return rejectRow({ kind: "zeroTime" });
   const reading = readShift(cells, context);
   if (!reading) return rejectRow({ kind: "timeOrder" });
-  if (reading.shift.mode === "split" && reading.shift.breakMinutes > 0) {
-    return rejectRow({ kind: "breakInSplitDay" });
-  }
   const draft: EntryDraft = {
     date,
     type: "work",

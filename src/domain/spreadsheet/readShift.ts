@@ -19,7 +19,14 @@ import {
 
 /** A reading that the user should check in the preview. */
 export type ShiftMark =
-  "readAsPm" | "nextDay" | "straight" | "earlyStart" | "short" | "long" | "missingTime";
+  | "readAsPm"
+  | "nextDay"
+  | "straight"
+  | "earlyStart"
+  | "short"
+  | "long"
+  | "missingTime"
+  | "breakIgnored";
 
 /** A row's cells. Null is a value that the row does not state. */
 export interface ShiftCells {
@@ -32,7 +39,6 @@ export interface ShiftCells {
 
 export interface TimeLayout {
   hasSessionColumns: boolean;
-  uses24HourClock: boolean;
 }
 
 interface ShiftReading {
@@ -61,8 +67,8 @@ function applyResolvedTimes(writtenShift: Shift, times: ResolvedTime[]): Shift |
 
   const shift = { ...writtenShift };
   for (const { field, resolvedMinutes } of times) shift[field] = toClockTime(resolvedMinutes);
-  // A break column beside four times repeats the lunch, which the sessions already exclude.
-  if (shift.breakMinutes === lunchMinutes) shift.breakMinutes = 0;
+  // The sessions of a split day already exclude its lunch.
+  if (shift.mode === "split") shift.breakMinutes = 0;
   if (!crossesMidnight(times)) return shift;
 
   if (end - start > LONG_DAY_MINUTES || listUnpairedBlankFields(shift).length > 0) return null;
@@ -73,7 +79,7 @@ function applyResolvedTimes(writtenShift: Shift, times: ResolvedTime[]): Shift |
     amIn: toClockTime(start),
     pmOut: toClockTime(end),
     endsNextDay: true,
-    breakMinutes: shift.breakMinutes + lunchMinutes,
+    breakMinutes: lunchMinutes || shift.breakMinutes,
   };
 }
 
@@ -87,6 +93,8 @@ function listMarks(shift: Shift, cells: ShiftCells, layout: TimeLayout): ShiftMa
   const startsEarly = (savedTimes[0] ?? 0) < EARLIEST_USUAL_START;
   const workedMinutes = calculateWorkedMinutes(shift);
   const isShort = workedMinutes > 0 && workedMinutes < MIN_USUAL_DAY_MINUTES;
+  const deductedMinutes =
+    shift.amOut && shift.pmIn ? toMinutes(shift.pmIn) - toMinutes(shift.amOut) : shift.breakMinutes;
 
   const marks: ShiftMark[] = [];
   if (unstatedTimes.some(isReadAsPm)) marks.push("readAsPm");
@@ -96,6 +104,7 @@ function listMarks(shift: Shift, cells: ShiftCells, layout: TimeLayout): ShiftMa
   if (isShort && unstatedTimes.length > 0) marks.push("short");
   if (workedMinutes > LONG_DAY_MINUTES) marks.push("long");
   if (listUnpairedBlankFields(shift).length > 0) marks.push("missingTime");
+  if (cells.breakMinutes > 0 && cells.breakMinutes !== deductedMinutes) marks.push("breakIgnored");
   return marks;
 }
 
@@ -106,7 +115,7 @@ export function readShift(cells: ShiftCells, layout: TimeLayout): ShiftReading |
   const isExact = cells.endsNextDay || (cells.mode !== null && isValidShift(writtenShift));
   const shift = isExact
     ? writtenShift
-    : applyResolvedTimes(writtenShift, resolveTimes(cells.times, layout.uses24HourClock));
+    : applyResolvedTimes(writtenShift, resolveTimes(cells.times));
   if (!shift || (shift.endsNextDay && cells.endsNextDay === false)) return null;
   return { shift, marks: listMarks(shift, cells, layout) };
 }

@@ -30,7 +30,7 @@ function getLowerBound(time: WrittenTime, previous: ResolvedTime | undefined): n
   }
   // `19:00` to `7:05` is a night shift, not five minutes.
   const isWholeShift = previous?.field === "amIn" && time.field === "pmOut";
-  if (isWholeShift && previous.clock === "24-hour" && previous.minutes >= EARLIEST_NIGHT_START) {
+  if (isWholeShift && previous.clock !== "unstated" && previous.minutes >= EARLIEST_NIGHT_START) {
     bounds.push(previous.minutes + MIN_USUAL_DAY_MINUTES);
   }
   return Math.max(...bounds);
@@ -40,7 +40,8 @@ function resolveInOrder(times: WrittenTime[], earliestStart: number): ResolvedTi
   const resolvedTimes: ResolvedTime[] = [];
   for (const time of times) {
     const previous = resolvedTimes.at(-1);
-    const isUnstated = time.clock === "unstated";
+    const continues24HourClock = time.hasLeadingZero && previous?.clock === "24-hour";
+    const isUnstated = time.clock === "unstated" && !continues24HourClock;
     const lowerBound = isUnstated
       ? Math.max(earliestStart, getLowerBound(time, previous))
       : (previous?.resolvedMinutes ?? 0);
@@ -58,10 +59,13 @@ export function crossesMidnight(times: ResolvedTime[]): boolean {
 
 /**
  * Gives each of a row's times, in field order, its earliest meaning that is not before the previous
- * time. Unless the sheet uses the 24-hour clock, a start before 6:00 is PM if the day then ends by midnight.
+ * time. Unless the row uses the 24-hour clock, a start before 6:00 is PM if the day then ends by midnight.
  */
-export function resolveTimes(times: WrittenTime[], uses24HourClock: boolean): ResolvedTime[] {
-  if (!uses24HourClock && times[0]?.clock === "unstated") {
+export function resolveTimes(times: WrittenTime[]): ResolvedTime[] {
+  const clocks = times.map(({ clock }) => clock);
+  const uses24HourClock =
+    clocks.includes("24-hour") || (times[0]?.hasLeadingZero && !clocks.includes("12-hour"));
+  if (!uses24HourClock && clocks[0] === "unstated") {
     const daytimeReading = resolveInOrder(times, EARLIEST_USUAL_START);
     if (!crossesMidnight(daytimeReading)) return daytimeReading;
   }

@@ -5,6 +5,8 @@ export interface ParsedTime {
   minutes: number;
   /** "unstated" is an hour from 1 to 12 without AM or PM, which can be in either half of the day. */
   clock: "12-hour" | "24-hour" | "unstated";
+  /** True for `07:00`, which suggests the 24-hour clock without proving it. */
+  hasLeadingZero: boolean;
 }
 
 const TIME = /^(\d{1,2})(?:([:.]?)([0-5]\d)(?::[0-5]\d(?:\.\d+)?)?)?\s*([a-z][a-z.\s]{0,8})?$/;
@@ -20,6 +22,11 @@ export function isBlankCell(cell: string): boolean {
   return BLANK_CELL.test(cell.trim());
 }
 
+/** True for `0` and `0:00`, which a formula shows for an empty time. */
+export function isZeroCell(cell: string): boolean {
+  return /^0+(:00)*$/.test(cell.trim());
+}
+
 /** Parses `17:00`, `17:00:00`, `5:00 PM`, `5pm`, `12 NN`, `1700H` or `5`. Drops seconds. */
 export function parseTimeCell(cell: string): ParsedTime | null {
   const match = TIME.exec(cell.trim().toLowerCase());
@@ -30,6 +37,7 @@ export function parseTimeCell(cell: string): ParsedTime | null {
   const createCell = (hourOfDay: number, clock: ParsedTime["clock"]): ParsedTime => ({
     minutes: hourOfDay * MINUTES_PER_HOUR + Number(minuteText ?? 0),
     clock,
+    hasLeadingZero: match[0].startsWith("0"),
   });
 
   if (AM_SUFFIX.test(suffix)) return hour <= 12 ? createCell(hour % 12, "12-hour") : null;

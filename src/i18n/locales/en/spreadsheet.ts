@@ -142,6 +142,7 @@ export const spreadsheet = {
     short: "Under 2 hours",
     long: "Over 14 hours",
     missingTime: "A time is missing",
+    breakIgnored: "Break column not used",
     sheetHours: "Your sheet says {{duration}}",
     keeps: "Stays as {{value}}",
     replaces: "Replaces {{value}}",
@@ -155,7 +156,7 @@ export const spreadsheet = {
     noTimes: "It has no times, and doesn't say Holiday or Absent",
     timeOrder: "Its times aren't in order. Check AM and PM",
     dayOffWithTimes: "It's marked as a day off, but it has times",
-    breakInSplitDay: "A morning or afternoon session can't have a break. Clear its Break cell",
+    zeroTime: "0:00 could be midnight or no time. Write 12 MN, or clear the cell",
     misaligned: "Its cells don't line up with the header. Look for an extra or a missing comma",
   },
 };

@@ -144,6 +144,7 @@ export const spreadsheet: typeof english = {
     short: "Wala pang 2 oras",
     long: "Lampas 14 na oras",
     missingTime: "May kulang na oras",
+    breakIgnored: "Hindi ginamit ang Break column",
     sheetHours: "{{duration}} ang nasa sheet mo",
     keeps: "Mananatiling {{value}}",
     replaces: "Papalitan ang {{value}}",
@@ -157,8 +158,8 @@ export const spreadsheet: typeof english = {
     noTimes: "Wala itong oras, at hindi nakasulat na Holiday o Absent",
     timeOrder: "Hindi sunod-sunod ang mga oras. I-check ang AM at PM",
     dayOffWithTimes: "Nakamarkang walang pasok, pero may mga oras",
-    breakInSplitDay:
-      "Hindi puwedeng may break ang session sa umaga o hapon. Burahin ang Break nito",
+    zeroTime:
+      "Puwedeng hatinggabi o walang oras ang 0:00. Isulat ang 12 MN, o burahin ang laman ng cell",
     misaligned: "Hindi tugma sa header ang mga cell nito. Hanapin ang sobra o kulang na kuwit",
   },
 };
