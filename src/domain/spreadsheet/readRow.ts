@@ -12,7 +12,7 @@ import type { Sheet } from "./readSheet";
 import { readShift, type ShiftMark, type TimeLayout } from "./readShift";
 import { isBlankCell } from "./timeCell";
 import { isTotalLabel, isTotalRow } from "./totalRow";
-import { parseDayLabel, type DayLabel } from "./valueCells";
+import { isWeekendLabel, parseDayLabel, type DayLabel } from "./valueCells";
 
 export type RowProblem =
   | { kind: "noDate" | "noMonth" | "misaligned" }
@@ -89,7 +89,8 @@ export function readRow(row: SheetRow, date: LocalDate | null, context: RowConte
   if (cells.invalidField) return rejectCell(row, mapping, cells.invalidField);
 
   const { remark, isOvertimeApproved, sheetMinutes } = cells;
-  const hasTypeCell = !isBlankCell(getCell(row, mapping, "type"));
+  const typeCell = getCell(row, mapping, "type");
+  const hasTypeCell = !isBlankCell(typeCell);
   if (cells.times.length === 0) {
     const type = cells.typeLabel ?? cells.timeLabel ?? (sheetMinutes ? null : findDayLabel(row));
     const isUnused = type === null && !hasTypeCell && remark === "";
@@ -100,7 +101,8 @@ export function readRow(row: SheetRow, date: LocalDate | null, context: RowConte
   }
 
   const isRemarkedAbsent = !hasTypeCell && remark.toLowerCase() === "absent";
-  if (cells.typeLabel || isRemarkedAbsent) return rejectRow({ kind: "dayOffWithTimes" });
+  const hasDayOffType = cells.typeLabel !== null && !isWeekendLabel(typeCell);
+  if (hasDayOffType || isRemarkedAbsent) return rejectRow({ kind: "dayOffWithTimes" });
   // A zero that leaves a time unpaired may be midnight or a missed time.
   if (cells.hasZeroTime && cells.times.length % 2 === 1) return rejectRow({ kind: "zeroTime" });
   const reading = readShift(cells, context);

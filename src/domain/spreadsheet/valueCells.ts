@@ -4,15 +4,15 @@ import { SHIFT_MODES, type ShiftMode } from "../types";
 /** What a sheet writes instead of times. A rest day gets no entry. */
 export type DayLabel = "holiday" | "absent" | "restDay";
 
-// Matched against the letters alone, because forms spread a word out: "H O L I D A Y".
+const WEEKEND_LABEL = /^(sat(urday)?|sun(day)?|sabado|linggo|weekend)$/;
 const DAY_LABEL_PATTERNS: [DayLabel, RegExp][] = [
-  ["absent", /absent|liban|^(on|sick|vacation|emergency)?leave$|^sick$|^excused$/],
-  ["holiday", /holiday|pistaopisyal/],
-  [
-    "restDay",
-    /^(sat(urday)?|sun(day)?|sabado|linggo|weekend|restday|(day)?off|no(duty|ojt|work)|walangpasok)$/,
-  ],
+  ["absent", /^(absent|(naka)?liban|lumiban|(on)?(sick|vacation|emergency)?leave|sick|excused)$/],
+  ["holiday", /^((regular|special|legal|national|local|public|nonworking)*holiday|pistaopisyal)$/],
+  ["restDay", /^(restday|(day)?off|no(duty|ojt|work)|walangpasok)$/],
+  ["restDay", WEEKEND_LABEL],
 ];
+/** Starts the reason in "Absent (fever)" or "Holiday - Rizal Day". */
+const REASON_SEPARATOR = /\b ?[(,:;]| [-–—] /;
 
 const CLOCK_DURATION = /^(\d{1,2}):([0-5]\d)(?::00)?$/;
 const DURATION_WITH_UNITS = /^(?:(\d+(?:\.\d+)?)h(?:(?:ou)?rs?)?)?(?:(\d+)m(?:in(?:ute)?s?)?)?$/;
@@ -20,8 +20,19 @@ const PLAIN_NUMBER = /^\d+(\.\d+)?$/;
 /** Nobody logs a break of under 5 minutes, or of 5 hours or more. */
 const MIN_UNLABELLED_BREAK_MINUTES = 5;
 
+/** Keeps only letters, because forms spread a word out: "H O L I D A Y". */
+function toLabelLetters(cell: string): string {
+  const [label = ""] = cell.split(REASON_SEPARATOR, 1);
+  return label.toLowerCase().replace(/[^a-z]+/g, "");
+}
+
+/** A weekend is a rest day only in a row without times. */
+export function isWeekendLabel(cell: string): boolean {
+  return WEEKEND_LABEL.test(toLabelLetters(cell));
+}
+
 export function parseDayLabel(cell: string): DayLabel | null {
-  const letters = cell.toLowerCase().replace(/[^a-z]+/g, "");
+  const letters = toLabelLetters(cell);
   return DAY_LABEL_PATTERNS.find(([, pattern]) => pattern.test(letters))?.[0] ?? null;
 }
 

@@ -12,7 +12,10 @@ it.each([
   ["2027-01-11,,,,Absent (fever)", "absent"],
   ["2027-01-11,,,,,ABSENT", "absent"],
   ["2027-12-25,Holiday", "holiday"],
+  ["2027-01-11,Holiday - Rizal Day", "holiday"],
   ["2027-01-11,8:00,17:00,Present", "work"],
+  ["2027-01-16,8:00,17:00,Weekend", "work"],
+  ["2027-01-16,8:00,17:00,Saturday", "work"],
   ["2027-01-11,8:00,17:00,,Holiday duty", "work"],
 ])("reads %j as type %s", (row, type) => {
   expect(importDrafts(createCsv(row))).toMatchObject([{ type }]);
@@ -28,6 +31,10 @@ it.each([
   ["2027-01-11,,,,,8", { kind: "noTimes" }],
   ["2027-01-11,,,,Filed forms", { kind: "noTimes" }],
   ["2027-01-11,,,,Made holiday posters,8", { kind: "noTimes" }],
+  ["2027-01-11,,,,Made holiday posters", { kind: "noTimes" }],
+  ["2027-01-11,,,,Lab sent results", { kind: "noTimes" }],
+  ["2027-01-11,,,,Covered for absent staff", { kind: "noTimes" }],
+  ["2027-01-11,8:00,17:00,Day off", { kind: "dayOffWithTimes" }],
   ["2027-01-11,8:00,17:00,Absent", { kind: "dayOffWithTimes" }],
   ["2027-01-11,8:00,17:00,,ABSENT", { kind: "dayOffWithTimes" }],
   ["2027-01-11,8:00,17:00,,Sorted, filed,9", { kind: "misaligned" }],
