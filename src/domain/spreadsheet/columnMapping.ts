@@ -32,6 +32,11 @@ export function hasSessionColumns(mapping: ColumnMapping): boolean {
   return mapping.amOut !== undefined || mapping.pmIn !== undefined;
 }
 
+/** True for the columns of an export, whose remarks must come back exactly. */
+export function isExportMapping({ mode, endsNextDay, remark }: ColumnMapping): boolean {
+  return mode !== undefined && endsNextDay !== undefined && remark !== undefined;
+}
+
 /** Takes the column away from any other field. A null `columnIndex` unmaps `field`. */
 export function assignColumn(
   mapping: ColumnMapping,

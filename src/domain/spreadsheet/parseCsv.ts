@@ -2,6 +2,8 @@ import Papa from "papaparse";
 
 import { interpretLabel } from "./columnLabel";
 import { isEvidentDate, parseDateCell } from "./dateCell";
+import { unquoteIndentedCell } from "./remarkCell";
+import { EXPORT_HEADER } from "./serializeCsv";
 import { isBlankCell, isEvidentTime } from "./timeCell";
 import { parseDayLabel } from "./valueCells";
 
@@ -73,6 +75,16 @@ function containsAnotherRow({ cells }: SheetRow, { delimiter, newline }: Dialect
   });
 }
 
+/** The export writes line breaks only in the remark, and never as its first character. */
+function isExportedRow({ cells }: SheetRow): boolean {
+  return !/[\r\n]/.test(cells.slice(0, -1).join()) && /^\S/.test(cells.at(-1) ?? "");
+}
+
+function findStrayQuoteRow(rows: SheetRow[], dialect: Dialect): SheetRow | undefined {
+  const isExport = rows[0]?.cells.join() === EXPORT_HEADER.join();
+  return rows.find((row) => containsAnotherRow(row, dialect) && !(isExport && isExportedRow(row)));
+}
+
 /** Returns the rows that are not empty. Stops early on a file over the row or column limit. */
 export function parseCsv(text: string): CsvResult {
   const dialect = detectDialect(text);
@@ -87,7 +99,7 @@ export function parseCsv(text: string): CsvResult {
     ...dialect,
     fastMode: false,
     preview: MAX_ROW_COUNT + 1,
-    transform: (cell) => (cell.endsWith("\r") ? cell.slice(0, -1) : cell),
+    transform: (cell) => unquoteIndentedCell(cell.endsWith("\r") ? cell.slice(0, -1) : cell),
   });
   const rows = data
     .map((cells, index) => ({ rowNumber: index + 1, cells }))
@@ -99,7 +111,7 @@ export function parseCsv(text: string): CsvResult {
   // With a given delimiter and no header option, Papa reports only quote errors.
   const rowNumber = errors[0]
     ? (errors[0].row ?? 0) + 1
-    : rows.find((row) => containsAnotherRow(row, dialect))?.rowNumber;
+    : findStrayQuoteRow(rows, dialect)?.rowNumber;
   if (rowNumber) return { isValid: false, problem: { kind: "unclosedQuote", rowNumber } };
   return { isValid: true, rows, delimiter: dialect.delimiter };
 }

@@ -1,5 +1,5 @@
 import { TIME_FIELDS } from "../types";
-import { getCell, type ColumnMapping, type ImportField } from "./columnMapping";
+import { getCell, isExportMapping, type ColumnMapping, type ImportField } from "./columnMapping";
 import type { SheetRow } from "./parseCsv";
 import type { Sheet } from "./readSheet";
 import type { ShiftCells } from "./readShift";
@@ -57,8 +57,7 @@ function readRemark(row: SheetRow, sheet: Sheet, mapping: ColumnMapping): string
   const cell = isRemarkLast(sheet, mapping)
     ? row.cells.slice(mapping.remark, endIndex).join(sheet.delimiter)
     : getCell(row, mapping, "remark");
-  // Only an export has a mode column, and its remarks must come back exactly.
-  if (mapping.mode !== undefined) return parseRemarkCell(cell);
+  if (isExportMapping(mapping)) return parseRemarkCell(cell);
   return isBlankCell(cell) ? "" : parseRemarkCell(cell).trimEnd();
 }
 

@@ -5,7 +5,7 @@ import { MAX_ENTRY_COUNT } from "../limits";
 import { MINUTES_PER_TENTH_HOUR } from "../times";
 import { calculateProgress, calculateTotals } from "../totals";
 import type { DayEntry, EntryDraft, Logbook } from "../types";
-import type { ColumnMapping } from "./columnMapping";
+import { isExportMapping, type ColumnMapping } from "./columnMapping";
 import type { SheetDay } from "./readDays";
 import type { ShiftMark } from "./readShift";
 
@@ -39,7 +39,7 @@ export function planDay(day: SheetDay, mapping: ColumnMapping, logbook: Logbook)
   const { marks, sheetMinutes } = day;
   const draft = { ...day.draft };
   const loggedEntry = findEntry(logbook.entries, draft.date);
-  if (loggedEntry && mapping.remark === undefined) draft.remark = loggedEntry.remark;
+  if (loggedEntry && !isExportMapping(mapping)) draft.remark ||= loggedEntry.remark;
   if (loggedEntry && mapping.isOvertimeApproved === undefined) {
     draft.isOvertimeApproved = loggedEntry.isOvertimeApproved;
   }

@@ -5,7 +5,7 @@ import { MINUTES_PER_HOUR } from "../times";
 import { TIME_FIELDS, type CreditRules, type DayEntry } from "../types";
 import { escapeRemark } from "./remarkCell";
 
-const HEADER = [
+export const EXPORT_HEADER = [
   "Date",
   "Type",
   "Mode",
@@ -47,5 +47,5 @@ export function serializeCsv(entries: readonly DayEntry[], rules: CreditRules): 
     toDecimalHours(calculateCreditedMinutes(entry, rules)),
     escapeRemark(entry.remark),
   ]);
-  return `${Papa.BYTE_ORDER_MARK}${Papa.unparse([HEADER, ...rows])}\r\n`;
+  return `${Papa.BYTE_ORDER_MARK}${Papa.unparse([EXPORT_HEADER, ...rows])}\r\n`;
 }

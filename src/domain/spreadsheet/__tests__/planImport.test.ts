@@ -3,6 +3,7 @@ import { importCsv, openCsv } from "@/test/importCsv";
 
 import { addDays } from "../../dates";
 import { planDay, planImport } from "../planImport";
+import { serializeCsv } from "../serializeCsv";
 
 const TWO_DAYS_CSV = "Date,In,Out\n2027-01-11,8:00,12:00\n2027-01-12,8:00,18:00";
 
@@ -32,6 +33,21 @@ describe("a date that is already logged", () => {
 
   it("keeps its remark when the sheet has no remark column", () => {
     expect(days[0]?.draft.remark).toBe("Orientation");
+  });
+
+  it("keeps its remark when the remark cell is blank", () => {
+    const [day] = planDays("Date,In,Out,Remarks\n2027-01-11,8:00,17:00,", logbook);
+
+    expect(day?.draft.remark).toBe("Orientation");
+  });
+
+  it("takes the blank remark of an export", () => {
+    const [day] = planDays(
+      serializeCsv([buildWorkEntry({ remark: "" })], logbook.settings),
+      logbook,
+    );
+
+    expect(day?.draft.remark).toBe("");
   });
 });
 

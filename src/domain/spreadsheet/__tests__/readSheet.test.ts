@@ -2,6 +2,7 @@ import { SPLIT_SHIFT } from "@/test/builders";
 import { importDrafts, listRowProblems, readCsvFixture } from "@/test/importCsv";
 
 import { readSheet } from "../readSheet";
+import { EXPORT_HEADER } from "../serializeCsv";
 
 const CLEAN_CSV = readCsvFixture("clean.csv");
 
@@ -31,6 +32,7 @@ it.each([
     "a date and times above a two-row header",
     `Start;2027-01-04;8:00;17:00\n${readCsvFixture("two-row-header.csv")}`,
   ],
+  ["a space before each quoted time", CLEAN_CSV.replace(/\d\d:\d\d/g, ' "$&"')],
   ["tabs", CLEAN_CSV.replace(/,(?! )/g, "\t")],
   ["a space after each delimiter", CLEAN_CSV.replace(/,(?! )/g, ", ")],
   ["a sep= line", `sep=;\n${CLEAN_CSV.replace(/,(?! )/g, ";")}`],
@@ -124,6 +126,15 @@ describe("refused files", () => {
     const text = `Date,In,Out,Remark\n\n2027-01-11,8:00,17:00,${firstRemark}\n2027-01-12,8:00,17:00,${secondRemark}\n`;
 
     expect(findProblem(text)).toEqual({ kind: "unclosedQuote", rowNumber: 3 });
+  });
+
+  it("names the row of a ditto mark that was typed into an export", () => {
+    const row = '2027-01-11,work,straight,08:00,,,17:00,no,0,no,9,9,"\n';
+
+    expect(findProblem(`${EXPORT_HEADER.join()}\n${row}${row}`)).toEqual({
+      kind: "unclosedQuote",
+      rowNumber: 2,
+    });
   });
 
   it("accepts 10,000 rows", () => {

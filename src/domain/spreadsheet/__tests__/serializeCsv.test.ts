@@ -82,6 +82,13 @@ const ESCAPED_REMARKS = [
   "-",
   "1/2",
   "007",
+  "Jan 5",
+  "5 PM",
+  "TRUE",
+  "1e5",
+  "(5)",
+  ".5",
+  "$5",
 ];
 
 it.each(ESCAPED_REMARKS)("keeps the remark %j as text in a spreadsheet", (remark) => {
@@ -116,6 +123,8 @@ describe("export then import", () => {
     ' "quoted"',
     "Line 1\r\nLine 2",
     "Moved:\nJan 5,8:00,9:00",
+    "Encoded attendance for\nJan 4, 5, 6, 7, 8, 11, 12, 13, 14, 15, 18, 19, 20",
+    "Pasted:\n2027-01-12,work,straight,22:00,,,06:00,yes,30,yes,7.5,7.5,",
     "Rooms 1;2;3;4;5;6;7;8;9;10;11;12;13;14",
     "8:00\t9:00\tMeeting\n".repeat(5),
     "x".repeat(4000),
