@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
-import { AppState } from "react-native";
+import { AppState, DeviceEventEmitter } from "react-native";
 
 import { toLabelPattern, type ControlRole } from "@/dev/labelPattern";
 import { toTypedTime } from "@/src/domain/typedTime";
@@ -26,6 +26,12 @@ export async function pressControl(
   role: ControlRole = "button",
 ): Promise<void> {
   fireEvent.press(getControl(name, role));
+  await flushUpdates();
+}
+
+/** Has an effect only in the android project. */
+export async function pressBackButton(): Promise<void> {
+  act(() => DeviceEventEmitter.emit("hardwareBackPress"));
   await flushUpdates();
 }
 

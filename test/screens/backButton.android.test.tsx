@@ -1,14 +1,8 @@
-import { act, screen } from "@testing-library/react-native";
-import { DeviceEventEmitter } from "react-native";
+import { screen } from "@testing-library/react-native";
 
 import { buildLogbook, buildWorkEntry } from "../builders";
 import { renderApp } from "../renderApp";
-import { enterText, flushUpdates, getControl, pressControl } from "../userActions";
-
-async function pressBackButton() {
-  act(() => DeviceEventEmitter.emit("hardwareBackPress"));
-  await flushUpdates();
-}
+import { enterText, getControl, pressBackButton, pressControl } from "../userActions";
 
 it("closes a dialog before the sheet under it", async () => {
   await renderApp({ logbook: buildLogbook({ entries: [buildWorkEntry()] }) });
