@@ -25,8 +25,8 @@ const FIELD_PATTERNS: Patterns<NamedField> = [
   ["remark", /\b(remark|note|task|activit|accomplishment|description|comment|gawain)/],
   ["type", /\b(type|status|attendance)\b/],
   ["mode", /\bmode\b/],
-  // "Hours less lunch" is a total, and "Lunch (hours)" is a break.
-  ["hours", /\b(hours|hrs)\b.*\b(break|lunch)/],
+  // "Hours less lunch" is a total, but "Lunch (hours)" and "Hours of break" are breaks.
+  ["hours", /\b(hours|hrs)\b(?! of (break|lunch)).*\b(break|lunch)/],
   ["breakMinutes", /\b(break|lunch)/],
   ["hours", /\b(hours|hrs|total|duration)\b|^oras$/],
 ];

@@ -48,6 +48,14 @@ it("does not take durations for times", () => {
   expect(mapping).toEqual({ date: 0, amIn: 1, pmOut: 2, breakMinutes: 3, hours: 4 });
 });
 
+it.each([
+  ["Hours of break", "breakMinutes"],
+  ["Hours less lunch", "hours"],
+  ["Hours net of lunch", "hours"],
+])("maps %j to %s", (label, field) => {
+  expect(openCsv(`Date,In,Out,${label}\n2027-01-11,8:00,17:00,1`).mapping).toHaveProperty(field, 3);
+});
+
 it("ignores columns whose labels only resemble a field", () => {
   const { mapping } = openCsv(
     "Day,Date,Assigned to,In,Out,Mode,Hours left,In-charge\n1,2027-01-11,Records,8:00,17:00,On-site,478,",
