@@ -20,6 +20,7 @@ Total,,,,,28.5,`;
 const UNREADABLE_ROWS_CSV = `${TYPICAL_CSV}
 1/25/2027,8:00,12:00,1:00,5:7O,8,
 1/26/2027,8:00 AM,12:00 PM,1:00 AM,5:00 AM,8,
+1/27/2027,8:00,12:00,1:00,0:00,8,
 1/32/2027,8:00,12:00,1:00,5:00,8,`;
 
 const TWO_TIMES_CSV = `Date,Time in,Time out,Hours
@@ -27,6 +28,10 @@ const TWO_TIMES_CSV = `Date,Time in,Time out,Hours
 2027-01-19,16:00,1:00,9
 2027-01-20,8:00,,
 2027-01-21,8:00,12:00,4`;
+
+const FIXED_BREAK_CSV = `Date,In,Out,In,Out,Break
+2027-01-18,8:00,12:00,1:00,5:00,60
+2027-01-19,8:00,12:05,1:00,5:00,60`;
 
 const LOGGED_DATES_CSV = `Date,Time in,Time out,Break
 2027-03-13,8:00 AM,12:00 PM,0
@@ -88,6 +93,7 @@ const STATES: Omit<GalleryState, "route">[] = [
   { name: "dates-month", prepare: pickCsv(createCsv(["11", "12", "13"]), ["Continue"]) },
   { name: "preview", prepare: pickCsv(TYPICAL_CSV, ["Continue"]) },
   { name: "preview-marks", prepare: pickCsv(TWO_TIMES_CSV, ["Continue"]) },
+  { name: "preview-unused-break", prepare: pickCsv(FIXED_BREAK_CSV, ["Continue"]) },
   { name: "preview-unreadable-rows", prepare: pickCsv(UNREADABLE_ROWS_CSV, ["Continue"]) },
   { name: "preview-keep", prepare: pickCsv(LOGGED_DATES_CSV, ["Continue"]) },
   {
