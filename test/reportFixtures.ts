@@ -27,7 +27,7 @@ export function buildWorkdayEntries(entryCount: number, overrides: Partial<WorkE
 
 /** Defaults to all dates and the 12-hour clock. */
 export function buildTestReport(logbook: Logbook, request: Partial<ReportRequest> = {}) {
-  const today = "2030-06-01";
+  const today = request.today ?? "2030-06-01";
   const range = getFullRange(logbook, today);
   return buildReportHtml(logbook, { range, today, uses24HourClock: false, ...request });
 }

@@ -8,7 +8,7 @@ import { groupItems } from "./groupItems";
 import { getOfficialHours } from "./officialHours";
 import { getContentArea } from "./paper";
 import { MARKERS, type ReportDay } from "./reportDay";
-import { sumCreditedMinutes, type ReportModel } from "./reportModel";
+import { isPlannedDayOff, sumCreditedMinutes, type ReportModel } from "./reportModel";
 import type { Signer } from "./reportParts";
 import { intersectRanges } from "./reportRange";
 import { formatPeriod, formatReportDate } from "./reportText";
@@ -72,7 +72,10 @@ function layOutForm(footnotes: Footnote[], { profile, paper }: ReportModel): For
 
 function createForm(month: LocalMonth, days: ReportDay[], model: ReportModel): object {
   const monthRange = getMonthRange(month);
-  const omitsEntries = days.length < sliceEntries(model.allEntries, monthRange).length;
+  const monthEntries = sliceEntries(model.allEntries, monthRange);
+  const omitsEntries = monthEntries
+    .filter((entry) => !isPlannedDayOff(entry, model.today))
+    .some(({ date }) => date < model.range.from || date > model.range.to);
   const period = omitsEntries ? intersectRanges(monthRange, model.range) : monthRange;
   const rows = createForm48Rows({ month, period, days }, model);
   return {

@@ -1,6 +1,6 @@
 import { sliceEntries } from "../entryLookup";
 import { calculateProgress, calculateTotals, type EntryTotals, type Progress } from "../totals";
-import type { DateRange, LocalDate, Logbook, Note } from "../types";
+import type { DateRange, DayEntry, LocalDate, Logbook, Note } from "../types";
 import { PAPER_DIMENSIONS, type PaperDimensions } from "./paper";
 import { createReportDay, type ReportDay } from "./reportDay";
 
@@ -31,6 +31,10 @@ export interface ReportModel
 /** Reminder notes are private. */
 export function isPrintableNote({ category }: Note): boolean {
   return category !== "reminder";
+}
+
+export function isPlannedDayOff({ type, date }: DayEntry, today: LocalDate): boolean {
+  return type !== "work" && date > today;
 }
 
 export function createReportModel(logbook: Logbook, request: ReportRequest): ReportModel {

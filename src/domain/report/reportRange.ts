@@ -1,19 +1,23 @@
 import { addDays, addMonths, DAYS_PER_WEEK, getMonth, getMonthRange, getWeekRange } from "../dates";
 import { MAX_DATE, MIN_DATE } from "../limits";
 import type { DateRange, LocalDate, Logbook } from "../types";
-import { isPrintableNote } from "./reportModel";
+import { isPlannedDayOff, isPrintableNote } from "./reportModel";
 
 export const RANGE_KINDS = ["all", "month", "week", "custom"] as const;
 export type RangeKind = (typeof RANGE_KINDS)[number];
 export type PeriodUnit = "month" | "week";
 
-/** Spans every entry and, for a Journal, every printable note up to `today`. */
+/**
+ * Spans the entries and, for a Journal, the printable notes up to `today`. It also spans any later
+ * work entry, so that the report's total equals the logbook's.
+ */
 export function getFullRange({ entries, notes, settings }: Logbook, today: LocalDate): DateRange {
+  const printedEntries = entries.filter((entry) => !isPlannedDayOff(entry, today));
   const printedNotes =
     settings.reportStyle === "journal"
       ? notes.filter((note) => isPrintableNote(note) && note.date <= today)
       : [];
-  const dates = [entries[0], entries.at(-1), printedNotes[0], printedNotes.at(-1)]
+  const dates = [printedEntries[0], printedEntries.at(-1), printedNotes[0], printedNotes.at(-1)]
     .flatMap((record) => record?.date ?? [])
     .sort();
   return { from: dates[0] ?? today, to: dates.at(-1) ?? today };

@@ -72,6 +72,14 @@ it("names the dates when the range omits entries of the month", () => {
   expect(text).toMatch(/For the month of January 1 – 15, 2027 .* Training hours credited 40h/);
 });
 
+it("names the whole month when the range omits only a planned day off", () => {
+  const entries = [buildWorkEntry(), buildDayOffEntry({ date: "2027-01-25" })];
+
+  const text = renderText("form48", { entries }, { today: "2027-01-12" });
+
+  expect(text).toContain("For the month of January 2027");
+});
+
 it("skips a month without entries", () => {
   const entries = [buildWorkEntry({ date: "2027-01-11" }), buildWorkEntry({ date: "2027-03-01" })];
 

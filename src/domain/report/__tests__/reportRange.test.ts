@@ -1,4 +1,4 @@
-import { buildLogbook, buildNote, buildWorkEntry } from "@/test/builders";
+import { buildDayOffEntry, buildLogbook, buildNote, buildWorkEntry } from "@/test/builders";
 
 import { addPeriods, getFullRange } from "../reportRange";
 import { formatPeriod, formatReportName } from "../reportText";
@@ -18,6 +18,23 @@ it.each([
   });
 
   expect(getFullRange(logbook, "2027-01-20")).toEqual({ from: "2027-01-04", to: expectedDate });
+});
+
+it("ends the full range before planned days off", () => {
+  const entries = [
+    buildWorkEntry({ date: "2027-01-11" }),
+    buildDayOffEntry({ date: "2027-01-12" }),
+    buildDayOffEntry({ date: "2027-02-03", type: "absent" }),
+    buildDayOffEntry({ date: "2027-04-09" }),
+  ];
+
+  expect(getFullRange(buildLogbook({ entries }), "2027-01-12").to).toBe("2027-01-12");
+});
+
+it("extends the full range to a work entry after today", () => {
+  const entries = [buildWorkEntry({ date: "2027-01-11" }), buildWorkEntry({ date: "2027-01-13" })];
+
+  expect(getFullRange(buildLogbook({ entries }), "2027-01-12").to).toBe("2027-01-13");
 });
 
 it("steps from a long month to the whole of a short one", () => {
