@@ -1,12 +1,7 @@
 import { alignSessionsToSchedule, calculateOverlapMinutes } from "../credit";
-import { proposeReviewFix } from "../reviewFix";
-import {
-  calculateWorkedMinutes,
-  listSessionIntervals,
-  listUnpairedBlankFields,
-  type Interval,
-} from "../shift";
+import { calculateWorkedMinutes, listSessionIntervals, type Interval } from "../shift";
 import type { WorkEntry } from "../types";
+import { fillOpenSessions } from "./openSessions";
 
 function calculateSessionUndertime(scheduled: Interval, worked: Interval[]): number {
   const attended = worked.filter((session) => calculateOverlapMinutes([session], [scheduled]) > 0);
@@ -21,8 +16,7 @@ function calculateSessionUndertime(scheduled: Interval, worked: Interval[]): num
  * session counts in full. The blank time of an open session is neither late nor early.
  */
 export function calculateUndertimeMinutes(entry: WorkEntry): number {
-  const completion = listUnpairedBlankFields(entry).length > 0 ? proposeReviewFix(entry) : null;
-  const worked = alignSessionsToSchedule({ ...entry, ...completion?.shift });
+  const worked = alignSessionsToSchedule(fillOpenSessions(entry));
   const minutes = listSessionIntervals(entry.scheduledShift).reduce(
     (total, scheduled) => total + calculateSessionUndertime(scheduled, worked),
     0,

@@ -16,6 +16,22 @@ it.each([
   ],
   ["counts a missed session in full", { amIn: null, amOut: null }, 240],
   ["does not treat a blank time out as an early departure", { pmIn: "13:10", pmOut: null }, 10],
+  [
+    "counts the missed afternoon after an open morning",
+    { amOut: null, pmIn: null, pmOut: null },
+    240,
+  ],
+  ["does not treat a blank time in as a late arrival", { amIn: null, amOut: "11:45" }, 15],
+  [
+    "counts only the late arrival of an open night shift",
+    { ...buildStraightShift("22:10", null), scheduledShift: NIGHT_SHIFT },
+    10,
+  ],
+  [
+    "counts only the late arrival of an open morning on a straight schedule",
+    { amIn: "08:20", amOut: null, scheduledShift: DAY_SHIFT },
+    20,
+  ],
   ["is 0 for a straight shift that covers a split schedule", DAY_SHIFT, 0],
   ["is 0 for a lunch inside a straight schedule", { scheduledShift: DAY_SHIFT }, 0],
   [
