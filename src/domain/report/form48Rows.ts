@@ -1,22 +1,28 @@
 import { getMonthRange, getWeekday } from "../dates";
 import { formatCompactTime, formatTime } from "../formatDateTime";
-import { isWorkday } from "../schedule";
 import { MINUTES_PER_HOUR } from "../times";
 import {
   TIME_FIELDS,
   type ClockTime,
   type DateRange,
+  type DayEntry,
   type LocalMonth,
   type TimeFieldName,
   type Weekday,
   type WorkEntry,
 } from "../types";
 import { MARKERS, type Marker, type ReportDay } from "./reportDay";
-import type { ReportModel } from "./reportModel";
 import { calculateUndertimeMinutes } from "./undertime";
 
 export const FORM_48_ROW_COUNT = 31;
 const WEEKEND_LABELS: Partial<Record<Weekday, string>> = { 6: "Saturday", 0: "Sunday" };
+
+interface Form48Month {
+  month: LocalMonth;
+  period: DateRange;
+  days: readonly ReportDay[];
+  workdayEntries: readonly DayEntry[];
+}
 
 interface TimeCell {
   time: string;
@@ -66,21 +72,22 @@ function createTimeCells(entry: WorkEntry, uses24HourClock: boolean): TimeCell[]
 
 function createDayCells(
   { entry, dayOffLabel, hoursMarkers }: ReportDay,
-  { schedule, uses24HourClock }: ReportModel,
+  workdayEntries: readonly DayEntry[],
+  uses24HourClock: boolean,
 ): Partial<Form48Row> {
   if (entry.type !== "work") return { label: dayOffLabel };
   return {
     markers: entry.breakMinutes > 0 ? [...hoursMarkers, MARKERS.deductedBreak] : hoursMarkers,
     cells: createTimeCells(entry, uses24HourClock),
     // A rest day has no official hours: its `scheduledShift` is only a copy of the usual shift.
-    undertimeMinutes: isWorkday(schedule, entry.date) ? calculateUndertimeMinutes(entry) : 0,
+    undertimeMinutes: workdayEntries.includes(entry) ? calculateUndertimeMinutes(entry) : 0,
   };
 }
 
 /** Returns rows 1 to 31. A date outside `period` stays blank, and one that the month lacks has a dash. */
 export function createForm48Rows(
-  { month, period, days }: { month: LocalMonth; period: DateRange; days: readonly ReportDay[] },
-  model: ReportModel,
+  { month, period, days, workdayEntries }: Form48Month,
+  uses24HourClock: boolean,
 ): Form48Row[] {
   const lastDate = getMonthRange(month).to;
   const dayByDate = new Map(days.map((day) => [day.entry.date, day]));
@@ -90,7 +97,7 @@ export function createForm48Rows(
     const row = { dayOfMonth: index + 1, markers: [], label: null, cells, undertimeMinutes: 0 };
     const date = `${month}-${String(row.dayOfMonth).padStart(2, "0")}`;
     const day = dayByDate.get(date);
-    if (day) return { ...row, ...createDayCells(day, model) };
+    if (day) return { ...row, ...createDayCells(day, workdayEntries, uses24HourClock) };
     if (date > lastDate) return { ...row, label: "—" };
     if (date < period.from || date > period.to) return row;
     return { ...row, label: WEEKEND_LABELS[getWeekday(date)] ?? null };

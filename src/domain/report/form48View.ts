@@ -5,7 +5,7 @@ import type { LocalMonth } from "../types";
 import { estimateFootnotesHeight, listFootnotes, type Footnote } from "./footnotes";
 import { createForm48Rows, FORM_48_ROW_COUNT, splitDuration } from "./form48Rows";
 import { groupItems } from "./groupItems";
-import { getOfficialHours } from "./officialHours";
+import { getOfficialHours, listWorkdayEntries } from "./officialHours";
 import { getContentArea } from "./paper";
 import { MARKERS, type ReportDay } from "./reportDay";
 import { isPlannedDayOff, sumCreditedMinutes, type ReportModel } from "./reportModel";
@@ -77,10 +77,11 @@ function createForm(month: LocalMonth, days: ReportDay[], model: ReportModel): o
     .filter((entry) => !isPlannedDayOff(entry, model.today))
     .some(({ date }) => date < model.range.from || date > model.range.to);
   const period = omitsEntries ? intersectRanges(monthRange, model.range) : monthRange;
-  const rows = createForm48Rows({ month, period, days }, model);
+  const workdayEntries = listWorkdayEntries(monthEntries, model.schedule);
+  const rows = createForm48Rows({ month, period, days, workdayEntries }, model.uses24HourClock);
   return {
     ...layOutForm([...listFootnotes(days, model), ...listBreakFootnotes(days)], model),
-    ...getOfficialHours(days, model),
+    ...getOfficialHours(workdayEntries, model.uses24HourClock),
     monthName: omitsEntries ? formatPeriod(period) : formatReportDate(period.from, "month"),
     rows: rows.map((row) => ({
       ...row,

@@ -1,4 +1,8 @@
-import { alignSessionsToSchedule, calculateOverlapMinutes } from "../credit";
+import {
+  alignSessionsToSchedule,
+  calculateCreditedMinutes,
+  calculateOverlapMinutes,
+} from "../credit";
 import { calculateWorkedMinutes, listSessionIntervals, type Interval } from "../shift";
 import type { WorkEntry } from "../types";
 import { fillOpenSessions } from "./openSessions";
@@ -13,7 +17,8 @@ function calculateSessionUndertime(scheduled: Interval, worked: Interval[]): num
 
 /**
  * Returns late arrival plus early departure over the sessions of `entry.scheduledShift`. A missed
- * session counts in full. The blank time of an open session is neither late nor early.
+ * session counts in full. The blank time of an open session is neither late nor early. The result
+ * is at most the scheduled minutes less the minutes worked within the schedule.
  */
 export function calculateUndertimeMinutes(entry: WorkEntry): number {
   const worked = alignSessionsToSchedule(fillOpenSessions(entry));
@@ -21,5 +26,9 @@ export function calculateUndertimeMinutes(entry: WorkEntry): number {
     (total, scheduled) => total + calculateSessionUndertime(scheduled, worked),
     0,
   );
-  return Math.min(minutes, calculateWorkedMinutes(entry.scheduledShift));
+  const minutesWithinSchedule = calculateCreditedMinutes(
+    { ...entry, isOvertimeApproved: false },
+    { countsScheduledHoursOnly: true, dailyCapMinutes: null },
+  );
+  return Math.min(minutes, calculateWorkedMinutes(entry.scheduledShift) - minutesWithinSchedule);
 }

@@ -8,6 +8,7 @@ import {
 import { buildWorkdayEntries } from "@/test/reportFixtures";
 
 import { renderText } from "./renderText";
+import type { Weekday } from "../../types";
 
 // In the text of a form, each row starts with its day of the month.
 
@@ -92,14 +93,39 @@ it("takes the official hours from the month's entries, not from a later schedule
   expect(text).toContain("Regular days 8:00 AM–12:00 PM, 1:00 PM–5:00 PM Saturdays Day");
 });
 
-it("prints the hours of a Saturday that is a workday", () => {
+describe.each<[string, Weekday[]]>([
+  ["is a workday", [1, 6]],
+  ["is no longer a workday", [1]],
+])("a Saturday with its own shift that %s", (_, workdays) => {
+  const halfDay = { ...SPLIT_SHIFT, pmIn: null, pmOut: null };
   const text = renderText("form48", {
-    schedule: {
-      workdays: [1, 6],
-      weekdayShifts: { 6: { ...SPLIT_SHIFT, pmIn: null, pmOut: null } },
-    },
+    schedule: { workdays },
+    entries: [
+      buildWorkEntry(),
+      buildWorkEntry({ ...halfDay, date: "2027-01-16", amIn: "08:30", scheduledShift: halfDay }),
+    ],
+  });
+
+  it("has official hours", () => {
+    expect(text).toContain("Saturdays 8:00 AM–12:00 PM Day");
+  });
+
+  it("has undertime", () => {
+    expect(text).toContain("16 8:30 12:00 0 30 17 Sunday");
+  });
+});
+
+it("adds no Saturday hours to a month without a Saturday entry", () => {
+  const text = renderText("form48", {
+    schedule: { workdays: [1, 6] },
     entries: [buildWorkEntry()],
   });
 
-  expect(text).toContain("Saturdays 8:00 AM–12:00 PM Day");
+  expect(text).toContain("Saturdays Day");
+});
+
+it("adds no undertime to a rest day after the usual shift changes", () => {
+  const entries = [buildWorkEntry(), buildWorkEntry({ date: "2027-01-16", amIn: "09:00" })];
+
+  expect(renderText("form48", { schedule: NIGHT_SHIFT, entries })).toContain("Total 0 0");
 });

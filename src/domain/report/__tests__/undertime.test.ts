@@ -44,6 +44,16 @@ it.each([
     { ...buildStraightShift("18:00", "22:00"), scheduledShift: DAY_SHIFT },
     480,
   ],
+  [
+    "excludes the scheduled break from a missed half day",
+    { ...buildStraightShift("08:00", "12:00"), scheduledShift: DAY_SHIFT },
+    240,
+  ],
+  [
+    "is not offset by approved overtime",
+    { amIn: "08:20", pmOut: "19:00", isOvertimeApproved: true },
+    20,
+  ],
 ])("%s", (_, fields, expectedMinutes) => {
   expect(calculateUndertimeMinutes(buildWorkEntry(fields))).toBe(expectedMinutes);
 });
