@@ -237,3 +237,19 @@ test("text that is taller than its estimate continues on extra sheets", async ({
   expect(text.match(/z/g)).toHaveLength(3525);
   expect(text).toContain("We certify");
 });
+
+test("Form 48 keeps each next-day marker inside its cell", async ({ page }) => {
+  const entries = [
+    buildWorkEntry({ ...NIGHT_SHIFT, date: "2027-01-11", pmOut: "00:30" }),
+    buildWorkEntry({ ...NIGHT_SHIFT, date: "2027-01-12", pmOut: "10:00" }),
+  ];
+  await page.setContent(
+    buildTestReport(buildLogbook({ settings: { reportStyle: "form48" }, entries })),
+  );
+
+  const overflowWidths = await page
+    .locator("td:has(sup)")
+    .evaluateAll((cells) => cells.map((cell) => cell.scrollWidth - cell.clientWidth));
+
+  expect(overflowWidths).toEqual([0, 0, 0, 0]);
+});

@@ -29,8 +29,9 @@ function describeCreditRules(
   return `Credit is limited to ${limits.join(" and to ")}.`;
 }
 
-/** Explains each marker that `days` have. */
+/** Explains each marker that `days` have. A Journal prints no times, and so no next-day marker. */
 export function listFootnotes(days: readonly ReportDay[], model: ReportModel): Footnote[] {
+  const hasTimes = model.settings.reportStyle !== "journal";
   return [
     {
       marker: MARKERS.nextDay,
@@ -42,7 +43,7 @@ export function listFootnotes(days: readonly ReportDay[], model: ReportModel): F
       marker: MARKERS.openSession,
       text: "A session without a time in or a time out is not counted.",
     },
-  ].filter(({ marker }) => hasMarker(days, marker));
+  ].filter(({ marker }) => hasMarker(days, marker) && (hasTimes || marker !== MARKERS.nextDay));
 }
 
 export function estimateFootnotesHeight(

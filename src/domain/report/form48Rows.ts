@@ -11,7 +11,7 @@ import {
   type Weekday,
   type WorkEntry,
 } from "../types";
-import { MARKERS, type Marker, type ReportDay } from "./reportDay";
+import { MARKERS, type Marker, type ReportDay, type TimeCell } from "./reportDay";
 import { calculateUndertimeMinutes } from "./undertime";
 
 export const FORM_48_ROW_COUNT = 31;
@@ -24,9 +24,9 @@ interface Form48Month {
   workdayEntries: readonly DayEntry[];
 }
 
-interface TimeCell {
-  time: string;
-  isNextDay: boolean;
+interface Form48Cell extends TimeCell {
+  /** A time with both AM or PM and the next-day marker fits only in a smaller font. */
+  hasSmallFont: boolean;
 }
 
 interface Form48Row {
@@ -35,11 +35,11 @@ interface Form48Row {
   /** Written across the row instead of `cells`. */
   label: string | null;
   /** A.M. arrival and departure, then P.M. arrival and departure. */
-  cells: TimeCell[];
+  cells: Form48Cell[];
   undertimeMinutes: number;
 }
 
-const BLANK_CELL: TimeCell = { time: "", isNextDay: false };
+const BLANK_CELL: Form48Cell = { time: "", isNextDay: false, hasSmallFont: false };
 
 /** Omits AM or PM unless the column's heading would make a reader assume the wrong one. */
 function formatCellTime(time: ClockTime, column: TimeFieldName, uses24HourClock: boolean): string {
@@ -56,29 +56,32 @@ function getColumn({ mode }: WorkEntry, field: TimeFieldName, time: ClockTime): 
   return time <= "12:00" ? "amOut" : "pmOut";
 }
 
-function createTimeCells(entry: WorkEntry, uses24HourClock: boolean): TimeCell[] {
-  const cells: Partial<Record<TimeFieldName, TimeCell>> = {};
+function createTimeCells(
+  entry: WorkEntry,
+  nextDayFields: readonly TimeFieldName[],
+  uses24HourClock: boolean,
+): Form48Cell[] {
+  const cells: Partial<Record<TimeFieldName, Form48Cell>> = {};
   for (const field of TIME_FIELDS) {
     const time = entry[field];
     if (time === null) continue;
     const column = getColumn(entry, field, time);
-    cells[column] = {
-      time: formatCellTime(time, column, uses24HourClock),
-      isNextDay: field === "pmOut" && entry.endsNextDay,
-    };
+    const text = formatCellTime(time, column, uses24HourClock);
+    const isNextDay = nextDayFields.includes(field);
+    cells[column] = { time: text, isNextDay, hasSmallFont: isNextDay && /[AP]M/.test(text) };
   }
   return TIME_FIELDS.map((column) => cells[column] ?? BLANK_CELL);
 }
 
 function createDayCells(
-  { entry, dayOffLabel, hoursMarkers }: ReportDay,
+  { entry, dayOffLabel, hoursMarkers, nextDayFields }: ReportDay,
   workdayEntries: readonly DayEntry[],
   uses24HourClock: boolean,
 ): Partial<Form48Row> {
   if (entry.type !== "work") return { label: dayOffLabel };
   return {
     markers: entry.breakMinutes > 0 ? [...hoursMarkers, MARKERS.deductedBreak] : hoursMarkers,
-    cells: createTimeCells(entry, uses24HourClock),
+    cells: createTimeCells(entry, nextDayFields, uses24HourClock),
     // A rest day has no official hours: its `scheduledShift` is only a copy of the usual shift.
     undertimeMinutes: workdayEntries.includes(entry) ? calculateUndertimeMinutes(entry) : 0,
   };

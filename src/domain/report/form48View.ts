@@ -88,7 +88,7 @@ function createForm(month: LocalMonth, days: ReportDay[], model: ReportModel): o
       undertime: row.undertimeMinutes > 0 && splitDuration(row.undertimeMinutes),
     })),
     totalUndertime: splitDuration(rows.reduce((total, row) => total + row.undertimeMinutes, 0)),
-    creditedHours: formatDuration(sumCreditedMinutes(days, model)),
+    creditedHours: formatDuration(sumCreditedMinutes(period, model)),
   };
 }
 

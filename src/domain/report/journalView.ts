@@ -8,7 +8,12 @@ import type { ReportDay } from "./reportDay";
 import { sumCreditedMinutes, type ReportModel } from "./reportModel";
 import { intersectRanges } from "./reportRange";
 import { formatPeriod, formatReportDate } from "./reportText";
-import { layOutTablePages, type TableRow, type TableSection } from "./tablePages";
+import {
+  createSectionTotal,
+  layOutTablePages,
+  type TableRow,
+  type TableSection,
+} from "./tablePages";
 import type { DocumentView } from "./templates/document";
 import { JOURNAL_SIZES } from "./templates/journal";
 import { TABLE_SIZES } from "./templates/tablePage";
@@ -79,16 +84,16 @@ export function createJournalView(
   let cumulativeMinutes = model.minutesBeforeRange;
 
   for (const [monday, dates] of datesByMonday) {
-    const days = dates.flatMap(({ day }) => day ?? []);
-    const weekMinutes = sumCreditedMinutes(days, model);
+    const week = getWeekRange(monday);
+    const printedRange = intersectRanges(week, model.range);
     const heading = formatWeekName(monday, model);
-    cumulativeMinutes += weekMinutes;
+    cumulativeMinutes += sumCreditedMinutes(printedRange, model);
     sections.push({
       heading,
-      subheading: formatPeriod(intersectRanges(getWeekRange(monday), model.range)),
+      subheading: formatPeriod(printedRange),
       rows: createWeekRows(dates, model),
       totals: [
-        { label: `${heading} total`, hours: formatDuration(weekMinutes) },
+        createSectionTotal(heading, week, model),
         { label: "Cumulative total", hours: formatDuration(cumulativeMinutes) },
       ],
     });

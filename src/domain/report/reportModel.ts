@@ -59,7 +59,9 @@ export function createReportModel(logbook: Logbook, request: ReportRequest): Rep
   };
 }
 
-export function sumCreditedMinutes(days: readonly ReportDay[], { settings }: ReportModel): number {
-  const entries = days.map(({ entry }) => entry);
-  return calculateTotals(entries, settings).creditedMinutes;
+export function sumCreditedMinutes(
+  range: DateRange,
+  { allEntries, settings }: ReportModel,
+): number {
+  return calculateTotals(sliceEntries(allEntries, range), settings).creditedMinutes;
 }

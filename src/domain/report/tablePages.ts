@@ -1,11 +1,13 @@
 import { formatDuration } from "../formatFigures";
+import type { DateRange } from "../types";
 import { estimateFootnotesHeight, listFootnotes } from "./footnotes";
 import { paginateSections, type PaginationHeights } from "./pagination";
 import { getContentArea } from "./paper";
 import { joinLines, type TextFragment } from "./paragraphs";
 import { hasMarker, type ReportDay } from "./reportDay";
-import type { ReportModel } from "./reportModel";
+import { sumCreditedMinutes, type ReportModel } from "./reportModel";
 import { createHeaderView, createSignaturesView, createSummaryView } from "./reportParts";
+import { intersectRanges } from "./reportRange";
 import type { DocumentView } from "./templates/document";
 import { PART_SIZES } from "./templates/sharedParts";
 import { TABLE_SIZES } from "./templates/tablePage";
@@ -18,12 +20,31 @@ export interface TableRow {
   lines: TextFragment[];
 }
 
+interface SectionTotal {
+  label: string;
+  hours: string;
+}
+
 /** A month or a week. */
 export interface TableSection {
   heading: string;
   subheading: string;
   rows: TableRow[];
-  totals: { label: string; hours: string }[];
+  totals: SectionTotal[];
+}
+
+/** The label says so when `model.range` omits hours of `period`, the section's month or week. */
+export function createSectionTotal(
+  heading: string,
+  period: DateRange,
+  model: ReportModel,
+): SectionTotal {
+  const minutes = sumCreditedMinutes(intersectRanges(period, model.range), model);
+  const isPartial = minutes < sumCreditedMinutes(period, model);
+  return {
+    label: isPartial ? `${heading}, part in this period` : `${heading} total`,
+    hours: formatDuration(minutes),
+  };
 }
 
 /** Distributes `sections` over pages that have the shared header, summary and signatures. */

@@ -1,14 +1,14 @@
-import { getMonth } from "../dates";
+import { getMonth, getMonthRange } from "../dates";
 import { formatTime } from "../formatDateTime";
 import { formatDuration } from "../formatFigures";
-import type { ClockTime, TimeFieldName } from "../types";
+import { TIME_FIELDS, type TimeFieldName } from "../types";
 import { groupItems } from "./groupItems";
 import { getContentArea } from "./paper";
 import { wrapParagraphs } from "./paragraphs";
-import { hasMarker, MARKERS, type ReportDay } from "./reportDay";
-import { sumCreditedMinutes, type ReportModel } from "./reportModel";
+import { hasMarker, MARKERS, type ReportDay, type TimeCell } from "./reportDay";
+import type { ReportModel } from "./reportModel";
 import { formatReportDate } from "./reportText";
-import { layOutTablePages, type TableSection } from "./tablePages";
+import { createSectionTotal, layOutTablePages, type TableSection } from "./tablePages";
 import type { DocumentView } from "./templates/document";
 import { TABLE_SIZES } from "./templates/tablePage";
 import { TIME_RECORD_ROW_PADDING } from "./templates/timeRecord";
@@ -16,11 +16,13 @@ import { TIME_RECORD_ROW_PADDING } from "./templates/timeRecord";
 /** In points. Remarks take the remaining width; without them, these columns share it. */
 const COLUMN_WIDTHS = { date: 68, weekday: 28, time: 48, worked: 44, credited: 58 } as const;
 
-interface TimeCells extends Record<TimeFieldName, string> {
+interface TimeCells {
   date: string;
   weekday: string;
-  /** Null on a split day, whose lunch times take those cells. */
-  breakText: string | null;
+  /** In the order of `TIME_FIELDS`. */
+  times: TimeCell[];
+  /** Printed instead of `times`. Null on a split day. */
+  straightShift: { timeIn: TimeCell; timeOut: TimeCell; breakText: string } | null;
   workedHours: string;
 }
 
@@ -34,18 +36,20 @@ interface TimeRecordView extends DocumentView {
   hasRemarks: boolean;
 }
 
-function createTimeCells({ entry }: ReportDay, uses24HourClock: boolean): TimeCells {
-  const formatCell = (time: ClockTime | null): string =>
-    time === null ? "—" : formatTime(time, uses24HourClock);
+function createTimeCells({ entry, nextDayFields }: ReportDay, uses24HourClock: boolean): TimeCells {
+  const createCell = (field: TimeFieldName): TimeCell => ({
+    time: entry[field] === null ? "—" : formatTime(entry[field], uses24HourClock),
+    isNextDay: nextDayFields.includes(field),
+  });
   const breakText = `${entry.breakMinutes > 0 ? formatDuration(entry.breakMinutes) : "No"} break`;
   return {
     date: formatReportDate(entry.date, "shortWithYear"),
     weekday: formatReportDate(entry.date, "weekday"),
-    amIn: formatCell(entry.amIn),
-    amOut: formatCell(entry.amOut),
-    pmIn: formatCell(entry.pmIn),
-    pmOut: formatCell(entry.pmOut),
-    breakText: entry.mode === "straight" ? breakText : null,
+    times: TIME_FIELDS.map(createCell),
+    straightShift:
+      entry.mode === "straight"
+        ? { timeIn: createCell("amIn"), timeOut: createCell("pmOut"), breakText }
+        : null,
     workedHours: formatDuration(entry.minutes),
   };
 }
@@ -75,9 +79,7 @@ export function createTimeRecordView(model: ReportModel): TimeRecordView {
           ? wrapParagraphs([{ text: day.entry.remark, isListItem: false }], remarkWidth)
           : [],
       })),
-      totals: [
-        { label: `${heading} total`, hours: formatDuration(sumCreditedMinutes(days, model)) },
-      ],
+      totals: [createSectionTotal(heading, getMonthRange(month), model)],
     };
   });
 

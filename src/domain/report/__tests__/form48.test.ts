@@ -57,6 +57,14 @@ it("puts a night shift's departure under A.M. and its arrival under P.M.", () =>
   expect(renderText("form48", { entries })).toContain("11 6:00 +1 10:00 12");
 });
 
+it("marks both times of an arrival after midnight for a night shift", () => {
+  const entries = [
+    buildWorkEntry({ ...buildStraightShift("00:10", "06:00"), scheduledShift: NIGHT_SHIFT }),
+  ];
+
+  expect(renderText("form48", { entries })).toContain("11 12:10 AM +1 6:00 +1 2 10 12");
+});
+
 it("marks and explains a deducted break", () => {
   const entries = [buildWorkEntry(buildStraightShift("08:00", "17:00", { breakMinutes: 60 }))];
 

@@ -1,4 +1,4 @@
-import { buildNote, buildWorkEntry } from "@/test/builders";
+import { buildNote, buildWorkEntry, NIGHT_SHIFT } from "@/test/builders";
 import { buildWorkdayEntries } from "@/test/reportFixtures";
 
 import { renderText } from "./renderText";
@@ -60,6 +60,18 @@ describe("a range in the second week", () => {
   it("omits the notes of other weeks", () => {
     expect(text).not.toContain("Earlier task");
   });
+});
+
+it("labels a week as partial when the range omits some of its hours", () => {
+  const range = { from: "2027-01-14", to: "2027-01-17" };
+
+  const text = renderText("journal", { entries: buildWorkdayEntries(5) }, { range });
+
+  expect(text).toContain("Week 1, part in this period 16h Cumulative total 40h");
+});
+
+it("has no footnote for the next-day marker, which it does not print", () => {
+  expect(renderText("journal", { entries: [buildWorkEntry(NIGHT_SHIFT)] })).not.toContain("+1");
 });
 
 it("numbers weeks in whole numbers across a daylight-saving change", () => {

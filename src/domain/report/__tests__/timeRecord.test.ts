@@ -35,6 +35,14 @@ describe("the totals", () => {
     );
   });
 
+  it("label a month as partial when the range omits some of its hours", () => {
+    const range = { from: "2027-01-12", to: "2027-01-13" };
+
+    const text = renderText("table", { entries: buildWorkdayEntries(5) }, { range });
+
+    expect(text).toContain("January 2027, part in this period 16h");
+  });
+
   it("equal calculateTotals for any entries and credit rules", () => {
     fc.assert(
       fc.property(entriesArbitrary, creditRulesArbitrary, (entries, settings) => {
@@ -64,6 +72,29 @@ describe("a row", () => {
     const text = renderText("table", { entries: [buildWorkEntry(NIGHT_SHIFT)] });
 
     expect(text).toMatch(/10:00 PM No break 6:00 AM \+1 8h .* \+1 On the next day/);
+  });
+
+  it.each([
+    ["06:00", /12:10 AM \+1 No break 6:00 AM \+1 5h 50m .* \+1 On the next day/],
+    [null, /12:10 AM \+1 No break — 0h .* \+1 On the next day/],
+  ])(
+    "marks an arrival after midnight for a night shift, with time out %s",
+    (timeOut, expectedText) => {
+      const entries = [
+        buildWorkEntry({ ...buildStraightShift("00:10", timeOut), scheduledShift: NIGHT_SHIFT }),
+      ];
+
+      expect(renderText("table", { entries })).toMatch(expectedText);
+    },
+  );
+
+  it("spans the Morning and Afternoon columns for a straight shift among split days", () => {
+    const entries = [
+      buildWorkEntry(),
+      buildWorkEntry({ ...buildStraightShift("13:00", "17:00"), date: "2027-01-12" }),
+    ];
+
+    expect(buildTestReport(buildLogbook({ entries }))).toMatch(/colspan="4">\s*1:00 PM to 5:00 PM/);
   });
 
   it("shows the worked hours and the rules when the rules reduce the credit", () => {

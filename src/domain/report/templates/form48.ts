@@ -1,4 +1,3 @@
-import { MARKERS } from "../reportDay";
 import { TEXT_STYLES } from "../textLayout";
 import { formatFontCss, INK } from "./document";
 
@@ -28,6 +27,8 @@ const styleCss = `
 }
 .day th { padding-right: 7.5pt; }
 .day sup { vertical-align: 1.5pt; }
+.day .small { font-size: min(6.5pt, var(--row-height) - 0.75pt); }
+.day .small sup { width: auto; }
 .day .label { background: ${INK.tint}; font-style: italic; }
 .total { height: 14.25pt; font-weight: 700; }
 .total th { padding-right: 6pt; text-align: right; }
@@ -66,7 +67,7 @@ const copy = `
         <th>{{dayOfMonth}}<sup>{{#markers}}{{.}}{{/markers}}</sup></th>
         {{#label}}<td class="label" colspan="6">{{label}}</td>{{/label}}
         {{^label}}
-        {{#cells}}<td>{{time}}{{#isNextDay}}<sup>${MARKERS.nextDay}</sup>{{/isNextDay}}</td>{{/cells}}
+        {{#cells}}<td{{#hasSmallFont}} class="small"{{/hasSmallFont}}>{{> time}}</td>{{/cells}}
         <td>{{undertime.hours}}</td><td>{{undertime.minutes}}</td>
         {{/label}}
       </tr>

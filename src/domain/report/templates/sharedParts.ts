@@ -1,3 +1,4 @@
+import { MARKERS } from "../reportDay";
 import { INK } from "./document";
 
 /** In points. A frame is the height of a part without its wrapping text. */
@@ -105,6 +106,8 @@ const signatures = `
 const footnotes = `
 <div class="footnotes caption">{{#footnotes}}<p><b>{{marker}}</b> {{text}}</p>{{/footnotes}}</div>`;
 
+const time = `{{time}}{{#isNextDay}}<sup>${MARKERS.nextDay}</sup>{{/isNextDay}}`;
+
 /** Partials that every style can use. */
 export const SHARED_TEMPLATES = {
   sharedCss,
@@ -114,4 +117,5 @@ export const SHARED_TEMPLATES = {
   signature,
   signatures,
   footnotes,
+  time,
 };

@@ -1,4 +1,3 @@
-import { MARKERS } from "../reportDay";
 import { TABLE_CSS, TABLE_PAGE_TEMPLATE } from "./tablePage";
 
 /** In points: the vertical padding and the border of `.row td`. */
@@ -8,6 +7,7 @@ const styleCss = `${TABLE_CSS}
 .row td { padding-top: 2.25pt; padding-bottom: 1.5pt; }
 .weekday { padding-left: 3pt; padding-right: 0; }
 .time { padding-left: 0; padding-right: 0; text-align: center; }
+.straight-shift sup { width: auto; }
 .session { vertical-align: bottom; }
 .worked { padding-left: 0; padding-right: 0; text-align: right; }
 .day-off { font-style: italic; }
@@ -46,6 +46,22 @@ const columns = `
   {{/hasSplitDays}}
 </thead>`;
 
+const splitCells = `{{#times}}<td class="time">{{> time}}</td>{{/times}}`;
+
+// The Morning and Afternoon headers do not apply to a straight shift, so it spans their columns.
+const straightCells = `
+{{#hasSplitDays}}
+<td class="time straight-shift" colspan="4">
+  {{#timeIn}}{{> time}}{{/timeIn}} to {{#timeOut}}{{> time}}{{/timeOut}}
+  <span class="muted">· {{breakText}}</span>
+</td>
+{{/hasSplitDays}}
+{{^hasSplitDays}}
+<td class="time">{{#timeIn}}{{> time}}{{/timeIn}}</td>
+<td class="time muted" colspan="2">{{breakText}}</td>
+<td class="time">{{#timeOut}}{{> time}}{{/timeOut}}</td>
+{{/hasSplitDays}}`;
+
 const row = `
 <tr class="row">
   <td>{{date}}</td><td class="weekday muted">{{weekday}}</td>
@@ -56,10 +72,8 @@ const row = `
   {{^isContinuation}}{{#day}}
   {{#dayOffLabel}}<td class="time day-off" colspan="4">{{dayOffLabel}}</td>{{/dayOffLabel}}
   {{^dayOffLabel}}
-  <td class="time">{{amIn}}</td>
-  {{#breakText}}<td class="time muted" colspan="2">{{breakText}}</td>{{/breakText}}
-  {{^breakText}}<td class="time">{{amOut}}</td><td class="time">{{pmIn}}</td>{{/breakText}}
-  <td class="time">{{pmOut}}{{#entry.endsNextDay}}<sup>${MARKERS.nextDay}</sup>{{/entry.endsNextDay}}</td>
+  {{#straightShift}}${straightCells}{{/straightShift}}
+  {{^straightShift}}${splitCells}{{/straightShift}}
   {{/dayOffLabel}}
   {{#hasWorkedColumn}}<td class="worked muted">{{workedHours}}</td>{{/hasWorkedColumn}}
   <td class="hours">{{creditedHours}}<sup>{{#hoursMarkers}}{{.}}{{/hoursMarkers}}</sup></td>
