@@ -33,12 +33,12 @@ describe("the range", () => {
     expect(screen.getByLabelText("15h 45m counted")).toBeVisible();
   });
 
-  it("shows the days and hours of the latest month", async () => {
+  it("shows the completed days and hours of the latest month", async () => {
     await renderReport();
 
     await pressControl("Month", "radio");
 
-    expect(screen.getByLabelText("2 days")).toBeVisible();
+    expect(screen.getByLabelText("1 day")).toBeVisible();
     expect(screen.getByLabelText("7h 45m counted")).toBeVisible();
   });
 

@@ -34,8 +34,7 @@ export function RangePicker({ selection, entries }: RangePickerProps): ReactNode
   const { settings } = useLogbook();
   const { kind, range, setKind, setCustomRange, stepPeriod } = selection;
 
-  const count = entries.length;
-  const hours = formatDuration(calculateTotals(entries, settings).creditedMinutes);
+  const { completedDayCount: count, creditedMinutes } = calculateTotals(entries, settings);
   const datesText = `${formatDate(range.from, "short")} – ${formatDate(range.to, "short")}`;
 
   return (
@@ -64,12 +63,12 @@ export function RangePicker({ selection, entries }: RangePickerProps): ReactNode
             />
           </View>
         )}
-        {count > 0 ? (
+        {entries.length > 0 ? (
           <View style={styles.figures}>
             <FigureRow
               figures={[
                 { value: String(count), caption: t("common.days", { count }) },
-                { value: hours, caption: t("report.credited") },
+                { value: formatDuration(creditedMinutes), caption: t("report.credited") },
               ]}
             />
           </View>
