@@ -11,9 +11,22 @@ import {
 import { buildTestReport, buildWorkdayEntries, COMPLETE_PROFILE } from "@/test/reportFixtures";
 
 import { renderText } from "./renderText";
-import { formatDuration } from "../../formatFigures";
-import { calculateTotals } from "../../totals";
+import { getMonth } from "../../dates";
 import { REPORT_STYLES } from "../../types";
+
+/** Parses the hours cell, such as `7h 45m`, of each table row of `rowClass`. */
+function listPrintedMinutes(html: string, rowClass: string) {
+  const rows = html.split(`<tr class="${rowClass}">`).slice(1);
+  return rows.map((row) => {
+    const match = /<td class="hours">(?:<span[^>]*>)?(?:(\d+)h)? ?(?:(\d+)m)?(?<=[hm])</.exec(row);
+    if (!match) throw new Error(`A row of class ${rowClass} has no duration in its hours cell.`);
+    return Number(match[1] ?? 0) * 60 + Number(match[2] ?? 0);
+  });
+}
+
+function sumPrintedRows(html: string) {
+  return listPrintedMinutes(html, "row").reduce((total, minutes) => total + minutes);
+}
 
 describe("the totals", () => {
   it("add up exactly: twenty days of 7h 45m are 155h", () => {
@@ -43,13 +56,15 @@ describe("the totals", () => {
     expect(text).toContain("January 2027, part in this period 16h");
   });
 
-  it("equal calculateTotals for any entries and credit rules", () => {
+  it("equal the sum of the printed rows for any entries and credit rules", () => {
     fc.assert(
       fc.property(entriesArbitrary, creditRulesArbitrary, (entries, settings) => {
-        fc.pre(entries.length > 0);
-        const hours = formatDuration(calculateTotals(entries, settings).creditedMinutes);
+        fc.pre(new Set(entries.map(({ date }) => getMonth(date))).size > 1);
+        const html = buildTestReport(buildLogbook({ entries, settings }));
+        const months = html.split('<tr class="total">').slice(0, -1);
 
-        expect(renderText("table", { entries, settings })).toContain(`This period ${hours} Total`);
+        expect(listPrintedMinutes(html, "total")).toEqual(months.map(sumPrintedRows));
+        expect(listPrintedMinutes(html, "grand-total")).toEqual([sumPrintedRows(html)]);
       }),
     );
   });
