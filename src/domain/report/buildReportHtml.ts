@@ -1,20 +1,20 @@
 import Mustache from "mustache";
 
 import type { Logbook, ReportStyle } from "../types";
-import { createForm48View } from "./form48View";
-import { createJournalView } from "./journalView";
+import { createForm48View, type Form48View } from "./form48View";
+import { createJournalView, type JournalView } from "./journalView";
 import { getContentArea } from "./paper";
 import { createReportModel, type ReportModel, type ReportRequest } from "./reportModel";
 import { formatPeriod, formatReportDate, formatReportName } from "./reportText";
-import { DOCUMENT_TEMPLATE, type DocumentView } from "./templates/document";
+import { DOCUMENT_TEMPLATE } from "./templates/document";
 import { FORM_48_TEMPLATES } from "./templates/form48";
 import { JOURNAL_TEMPLATES } from "./templates/journal";
 import { SHARED_TEMPLATES } from "./templates/sharedParts";
 import { TIME_RECORD_TEMPLATES } from "./templates/timeRecord";
-import { createTimeRecordView } from "./timeRecordView";
+import { createTimeRecordView, type TimeRecordView } from "./timeRecordView";
 
 interface StyleDefinition {
-  createView: (model: ReportModel) => DocumentView;
+  createView: (model: ReportModel) => TimeRecordView | Form48View | JournalView;
   /** Mustache partials by name. */
   templates: Record<string, string>;
 }

@@ -29,7 +29,7 @@ interface Form48Cell extends TimeCell {
   hasSmallFont: boolean;
 }
 
-interface Form48Row {
+export interface Form48Row {
   dayOfMonth: number;
   markers: Marker[];
   /** Written across the row instead of `cells`. */
@@ -108,7 +108,12 @@ export function createForm48Rows(
 }
 
 /** The form has one column for hours and one for minutes. */
-export function splitDuration(totalMinutes: number): { hours: number; minutes: number } {
+export interface DurationParts {
+  hours: number;
+  minutes: number;
+}
+
+export function splitDuration(totalMinutes: number): DurationParts {
   return {
     hours: Math.floor(totalMinutes / MINUTES_PER_HOUR),
     minutes: totalMinutes % MINUTES_PER_HOUR,

@@ -3,9 +3,15 @@ import { sliceEntries } from "../entryLookup";
 import { formatDuration } from "../formatFigures";
 import type { LocalMonth } from "../types";
 import { estimateFootnotesHeight, listFootnotes, type Footnote } from "./footnotes";
-import { createForm48Rows, FORM_48_ROW_COUNT, splitDuration } from "./form48Rows";
+import {
+  createForm48Rows,
+  FORM_48_ROW_COUNT,
+  splitDuration,
+  type DurationParts,
+  type Form48Row,
+} from "./form48Rows";
 import { groupItems } from "./groupItems";
-import { getOfficialHours, listWorkdayEntries } from "./officialHours";
+import { getOfficialHours, listWorkdayEntries, type OfficialHours } from "./officialHours";
 import { getContentArea } from "./paper";
 import { MARKERS, type ReportDay } from "./reportDay";
 import { isPlannedDayOff, sumCreditedMinutes, type ReportModel } from "./reportModel";
@@ -29,6 +35,16 @@ interface FormLayout {
   hasLongNames: boolean;
   rowHeight: number;
 }
+
+/** The view of the `copy` template. */
+interface FormView extends FormLayout, OfficialHours {
+  monthName: string;
+  rows: (Form48Row & { undertime: DurationParts | false })[];
+  totalUndertime: DurationParts;
+  creditedHours: string;
+}
+
+export type Form48View = DocumentView<{ form: FormView }>;
 
 function listBreakFootnotes(days: readonly ReportDay[]): Footnote[] {
   const breaks = days.map(({ entry }) => entry.breakMinutes).filter((minutes) => minutes > 0);
@@ -57,7 +73,7 @@ function layOutForm(footnotes: Footnote[], { profile, paper }: ReportModel): For
     ...[caption, affiliation].map((text) => estimateTextHeight(text, width, TEXT_STYLES.small)),
     estimateFootnotesHeight(footnotes, width, TEXT_STYLES.small),
   ].reduce((total, height) => total + height);
-  const freeHeight = area.height - FORM_48_SIZES.fixedParts - textHeight;
+  const freeHeight = area.height - FORM_48_SIZES.fixedHeight - textHeight;
   const rowPixels = Math.floor(freeHeight / FORM_48_ROW_COUNT / POINTS_PER_PIXEL);
 
   return {
@@ -66,11 +82,11 @@ function layOutForm(footnotes: Footnote[], { profile, paper }: ReportModel): For
     inCharge: { name: profile.supervisorName, caption },
     affiliation,
     hasLongNames,
-    rowHeight: Math.min(FORM_48_SIZES.maxRow, rowPixels * POINTS_PER_PIXEL),
+    rowHeight: Math.min(FORM_48_SIZES.maxRowHeight, rowPixels * POINTS_PER_PIXEL),
   };
 }
 
-function createForm(month: LocalMonth, days: ReportDay[], model: ReportModel): object {
+function createForm(month: LocalMonth, days: ReportDay[], model: ReportModel): FormView {
   const monthRange = getMonthRange(month);
   const monthEntries = sliceEntries(model.allEntries, monthRange);
   const omitsEntries = monthEntries
@@ -93,7 +109,7 @@ function createForm(month: LocalMonth, days: ReportDay[], model: ReportModel): o
 }
 
 /** One page for each month that has an entry in the range. */
-export function createForm48View(model: ReportModel): DocumentView {
+export function createForm48View(model: ReportModel): Form48View {
   const daysByMonth = groupItems(model.days, ({ entry }) => getMonth(entry.date));
   return {
     title: "Daily Time Record",

@@ -11,6 +11,7 @@ import { formatPeriod, formatReportDate } from "./reportText";
 import {
   createSectionTotal,
   layOutTablePages,
+  type TablePage,
   type TableRow,
   type TableSection,
 } from "./tablePages";
@@ -28,6 +29,11 @@ interface JournalDate {
 interface JournalRow extends TableRow {
   label: string;
   isLearning: boolean;
+}
+
+export interface JournalView extends DocumentView<TablePage<JournalRow>> {
+  columnCount: number;
+  totalLabelSpan: number;
 }
 
 function listJournalDates({ days, notes }: ReportModel): JournalDate[] {
@@ -76,11 +82,9 @@ function formatWeekName(monday: LocalDate, { allEntries, range }: ReportModel): 
   return weekNumber >= 1 ? `Week ${weekNumber}` : "Before week 1";
 }
 
-export function createJournalView(
-  model: ReportModel,
-): DocumentView & { columnCount: number; totalLabelSpan: number } {
+export function createJournalView(model: ReportModel): JournalView {
   const datesByMonday = groupItems(listJournalDates(model), ({ date }) => getWeekRange(date).from);
-  const sections: TableSection[] = [];
+  const sections: TableSection<JournalRow>[] = [];
   let cumulativeMinutes = model.minutesBeforeRange;
 
   for (const [monday, dates] of datesByMonday) {

@@ -23,11 +23,11 @@ export interface PaginationHeights {
   /** A row's height without its lines. */
   rowPadding: number;
   /** The grand total and the signatures, which stay on the page of the very last row. */
-  closing: number;
+  lastPageParts: number;
 }
 
 /** The rows of one section on one page. */
-interface SectionSlice<Section extends { rows: readonly Row[] }> {
+export interface SectionSlice<Section extends { rows: readonly Row[] }> {
   section: Section;
   rows: (Section["rows"][number] & { isContinuation: boolean })[];
   startsSection: boolean;
@@ -62,8 +62,8 @@ export function paginateSections<Section extends { rows: readonly Row[] }>(
     freeHeight = heights.laterPage;
   }
 
-  function getEndingHeight(section: Section): number {
-    return heights.sectionTotal + (section === sections.at(-1) ? heights.closing : 0);
+  function getFooterHeight(section: Section): number {
+    return heights.sectionTotal + (section === sections.at(-1) ? heights.lastPageParts : 0);
   }
 
   function appendRow(section: Section, row: SliceRow, endsSection: boolean): void {
@@ -80,7 +80,7 @@ export function paginateSections<Section extends { rows: readonly Row[] }>(
   function layOutRow(section: Section, row: SliceRow, endsSection: boolean): void {
     const headingHeight = page.at(-1)?.section === section ? 0 : heights.sectionHeading;
     const requiredHeight =
-      headingHeight + getRowHeight(row, heights) + (endsSection ? getEndingHeight(section) : 0);
+      headingHeight + getRowHeight(row, heights) + (endsSection ? getFooterHeight(section) : 0);
     const freeTextHeight = freeHeight - headingHeight - heights.rowPadding;
     const breakIndex = countLinesBeforeBreak(row.lines.length, freeTextHeight);
     const isEmptyLaterPage = page.length === 0 && pages.length > 1;
@@ -103,7 +103,7 @@ export function paginateSections<Section extends { rows: readonly Row[] }>(
       (total, row) => total + getRowHeight(row, heights),
       heights.sectionHeading,
     );
-    const fitsOnPage = height + getEndingHeight(section) <= freeHeight;
+    const fitsOnPage = height + getFooterHeight(section) <= freeHeight;
     if (!fitsOnPage && height <= MAX_UNSPLIT_SECTION_HEIGHT && page.length > 0) startPage();
 
     section.rows.forEach((row, index) =>

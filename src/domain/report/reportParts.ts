@@ -11,14 +11,14 @@ interface LabelledValue {
   value: string;
 }
 
-interface HeaderView {
+export interface HeaderView {
   fields: LabelledValue[];
   height: number;
   /** The height of the shorter header on every page but the first. */
   runningHeight: number;
 }
 
-interface SummaryView {
+export interface SummaryView {
   figures: (LabelledValue & { isEmphasized?: boolean })[];
   dayCounts: string;
   percent: number;
@@ -27,6 +27,11 @@ interface SummaryView {
 export interface Signer {
   name: string;
   caption: string;
+}
+
+export interface SignaturesView {
+  signers: Signer[];
+  height: number;
 }
 
 export function createHeaderView({ profile, paper }: ReportModel): HeaderView {
@@ -46,7 +51,7 @@ export function createHeaderView({ profile, paper }: ReportModel): HeaderView {
   ];
   const rowHeights = fieldRows.map(
     (fields) =>
-      PART_SIZES.fieldFrame +
+      PART_SIZES.fieldFixedHeight +
       Math.max(
         ...fields.map(({ value }) => estimateTextHeight(value, fieldWidth, TEXT_STYLES.name)),
       ),
@@ -55,7 +60,8 @@ export function createHeaderView({ profile, paper }: ReportModel): HeaderView {
     fields: fieldRows.flat(),
     height: PART_SIZES.title + rowHeights.reduce((total, height) => total + height),
     runningHeight:
-      PART_SIZES.runningHeaderFrame + estimateTextHeight(profile.name, width / 2, TEXT_STYLES.name),
+      PART_SIZES.runningHeaderFixedHeight +
+      estimateTextHeight(profile.name, width / 2, TEXT_STYLES.name),
   };
 }
 
@@ -94,7 +100,7 @@ export function createSignaturesView({
   profile,
   paper,
   settings,
-}: ReportModel): { signers: Signer[]; height: number } | null {
+}: ReportModel): SignaturesView | null {
   if (!settings.hasSignatureLines) return null;
   const signers = [
     { name: profile.name, caption: "Trainee" },

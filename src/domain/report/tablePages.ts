@@ -1,14 +1,20 @@
 import { formatDuration } from "../formatFigures";
 import type { DateRange } from "../types";
-import { estimateFootnotesHeight, listFootnotes } from "./footnotes";
-import { paginateSections, type PaginationHeights } from "./pagination";
+import { estimateFootnotesHeight, listFootnotes, type Footnote } from "./footnotes";
+import { paginateSections, type PaginationHeights, type SectionSlice } from "./pagination";
 import { getContentArea } from "./paper";
 import { joinLines, type TextFragment } from "./paragraphs";
 import { hasMarker, type ReportDay } from "./reportDay";
 import { sumCreditedMinutes, type ReportModel } from "./reportModel";
-import { createHeaderView, createSignaturesView, createSummaryView } from "./reportParts";
+import {
+  createHeaderView,
+  createSignaturesView,
+  createSummaryView,
+  type HeaderView,
+  type SignaturesView,
+  type SummaryView,
+} from "./reportParts";
 import { intersectRanges } from "./reportRange";
-import type { DocumentView } from "./templates/document";
 import { PART_SIZES } from "./templates/sharedParts";
 import { TABLE_SIZES } from "./templates/tablePage";
 import { TEXT_STYLES } from "./textLayout";
@@ -26,11 +32,24 @@ interface SectionTotal {
 }
 
 /** A month or a week. */
-export interface TableSection {
+export interface TableSection<Row extends TableRow> {
   heading: string;
   subheading: string;
-  rows: TableRow[];
+  rows: Row[];
   totals: SectionTotal[];
+}
+
+/** The view of `TABLE_PAGE_TEMPLATE`. */
+export interface TablePage<Row extends TableRow> {
+  firstPageParts: { header: HeaderView; summary: SummaryView } | false;
+  lastPageParts:
+    { hasGrandTotal: boolean; rangeHours: string; signatures: SignaturesView | null } | false;
+  slices: TableSlice<Row>[];
+  footnotes: Footnote[];
+}
+
+interface TableSlice<Row extends TableRow> extends SectionSlice<TableSection<Row>> {
+  rows: (Row & { isContinuation: boolean; fragments: TextFragment[] })[];
 }
 
 /** The label says so when `model.range` omits hours of `period`, the section's month or week. */
@@ -48,11 +67,11 @@ export function createSectionTotal(
 }
 
 /** Distributes `sections` over pages that have the shared header, summary and signatures. */
-export function layOutTablePages(
+export function layOutTablePages<Row extends TableRow>(
   model: ReportModel,
-  sections: TableSection[],
+  sections: TableSection<Row>[],
   styleHeights: Pick<PaginationHeights, "rowPadding" | "sectionTotal">,
-): DocumentView["pages"] {
+): TablePage<Row>[] {
   const area = getContentArea(model.paper);
   const header = createHeaderView(model);
   const signatures = createSignaturesView(model);
@@ -70,14 +89,14 @@ export function layOutTablePages(
     firstPage: bodyHeight - header.height - PART_SIZES.summary,
     laterPage: bodyHeight - header.runningHeight,
     sectionHeading: TABLE_SIZES.sectionHeading,
-    closing: (hasGrandTotal ? TABLE_SIZES.grandTotal : 0) + (signatures?.height ?? 0),
+    lastPageParts: (hasGrandTotal ? TABLE_SIZES.grandTotal : 0) + (signatures?.height ?? 0),
   });
 
   return pages.map((slices, index) => {
     const days = slices.flatMap(({ rows }) => rows.flatMap(({ day }) => day ?? []));
     return {
-      opening: index === 0 && { header, summary: createSummaryView(model) },
-      closing: index === pages.length - 1 && { hasGrandTotal, rangeHours, signatures },
+      firstPageParts: index === 0 && { header, summary: createSummaryView(model) },
+      lastPageParts: index === pages.length - 1 && { hasGrandTotal, rangeHours, signatures },
       slices: slices.map((slice) => ({
         ...slice,
         rows: slice.rows.map((row) => ({ ...row, fragments: joinLines(row.lines) })),

@@ -8,7 +8,13 @@ import { wrapParagraphs } from "./paragraphs";
 import { hasMarker, MARKERS, type ReportDay, type TimeCell } from "./reportDay";
 import type { ReportModel } from "./reportModel";
 import { formatReportDate } from "./reportText";
-import { createSectionTotal, layOutTablePages, type TableSection } from "./tablePages";
+import {
+  createSectionTotal,
+  layOutTablePages,
+  type TablePage,
+  type TableRow,
+  type TableSection,
+} from "./tablePages";
 import type { DocumentView } from "./templates/document";
 import { TABLE_SIZES } from "./templates/tablePage";
 import { TIME_RECORD_ROW_PADDING } from "./templates/timeRecord";
@@ -16,7 +22,7 @@ import { TIME_RECORD_ROW_PADDING } from "./templates/timeRecord";
 /** In points. Remarks take the remaining width; without them, these columns share it. */
 const COLUMN_WIDTHS = { date: 68, weekday: 28, time: 48, worked: 44, credited: 58 } as const;
 
-interface TimeCells {
+interface RowCells {
   date: string;
   weekday: string;
   /** In the order of `TIME_FIELDS`. */
@@ -26,7 +32,9 @@ interface TimeCells {
   workedHours: string;
 }
 
-interface TimeRecordView extends DocumentView {
+type TimeRecordRow = TableRow & RowCells;
+
+export interface TimeRecordView extends DocumentView<TablePage<TimeRecordRow>> {
   columnWidths: number[];
   columnCount: number;
   /** The number of columns to the left of the credited hours. */
@@ -36,7 +44,7 @@ interface TimeRecordView extends DocumentView {
   hasRemarks: boolean;
 }
 
-function createTimeCells({ entry, nextDayFields }: ReportDay, uses24HourClock: boolean): TimeCells {
+function createRowCells({ entry, nextDayFields }: ReportDay, uses24HourClock: boolean): RowCells {
   const createCell = (field: TimeFieldName): TimeCell => ({
     time: entry[field] === null ? "—" : formatTime(entry[field], uses24HourClock),
     isNextDay: nextDayFields.includes(field),
@@ -67,13 +75,13 @@ export function createTimeRecordView(model: ReportModel): TimeRecordView {
     2 * TABLE_SIZES.cellPadding;
 
   const daysByMonth = groupItems(model.days, ({ entry }) => getMonth(entry.date));
-  const sections = [...daysByMonth].map(([month, days]): TableSection => {
+  const sections = [...daysByMonth].map(([month, days]): TableSection<TimeRecordRow> => {
     const heading = formatReportDate(`${month}-01`, "month");
     return {
       heading,
       subheading: "",
       rows: days.map((day) => ({
-        ...createTimeCells(day, model.uses24HourClock),
+        ...createRowCells(day, model.uses24HourClock),
         day,
         lines: hasRemarks
           ? wrapParagraphs([{ text: day.entry.remark, isListItem: false }], remarkWidth)

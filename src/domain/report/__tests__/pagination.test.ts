@@ -11,7 +11,7 @@ const HEIGHTS = {
   sectionHeading: lineHeight,
   sectionTotal: lineHeight,
   rowPadding: 0,
-  closing: 5 * lineHeight,
+  lastPageParts: 5 * lineHeight,
 };
 
 /** Takes the line count of each row of each section. Every line is a distinct string. */
@@ -33,11 +33,11 @@ const sectionsArbitrary = fc
   .array(fc.array(fc.oneof(fc.nat(4), fc.nat(150)), { minLength: 1 }), { minLength: 1 })
   .map(buildSections);
 
-it("uses one page when the rows, the total and the closing fit exactly", () => {
+it("uses one page when the rows, the total and lastPageParts fit exactly", () => {
   expect(listLineCountsByPage([12, 12])).toEqual([[12, 12]]);
 });
 
-it("moves the last row to the page of the closing", () => {
+it("moves the last row to the page of lastPageParts", () => {
   expect(listLineCountsByPage([12, 12, 1])).toEqual([[12, 12], [1]]);
 });
 

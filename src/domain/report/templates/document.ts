@@ -1,19 +1,19 @@
 import { PAGE_FOOTER_HEIGHT, PAGE_PADDING } from "../paper";
 import { TEXT_STYLES, type TextStyle } from "../textLayout";
 
-export interface DocumentView {
+export interface DocumentView<Page> {
   title: string;
   /** One view for each rendering of the style's `page` template. */
-  pages: object[];
+  pages: Page[];
 }
 
 /** Every colour is legible in greyscale, and none is the only sign of a meaning. */
-export const INK = {
+export const REPORT_COLORS = {
   text: "#16181a",
   muted: "#54595d",
   accent: "#17604a",
-  rule: "#d3d7d6",
-  tint: "#f0f3f2",
+  border: "#d3d7d6",
+  background: "#f0f3f2",
 } as const;
 
 export function formatFontCss({ fontSize, lineHeight, isBold }: TextStyle): string {
@@ -29,7 +29,7 @@ const DOCUMENT_CSS = `
 * { box-sizing: border-box; margin: 0; padding: 0; }
 html { -webkit-text-size-adjust: none; text-size-adjust: none; }
 body {
-  width: {{paper.width}}pt; color: ${INK.text}; ${formatFontCss(TEXT_STYLES.body)}
+  width: {{paper.width}}pt; color: ${REPORT_COLORS.text}; ${formatFontCss(TEXT_STYLES.body)}
   font-family: Arial, Helvetica, Roboto, sans-serif; font-variant-ligatures: no-common-ligatures;
   overflow-wrap: anywhere; -webkit-print-color-adjust: exact; print-color-adjust: exact;
 }
@@ -47,8 +47,8 @@ sup {
   font-size: 6.5pt; line-height: 0; font-weight: 700;
 }
 .name { ${formatFontCss(TEXT_STYLES.name)} }
-.caption { ${formatFontCss(TEXT_STYLES.caption)} color: ${INK.muted}; }
-.muted { color: ${INK.muted}; font-weight: 400; }
+.caption { ${formatFontCss(TEXT_STYLES.caption)} color: ${REPORT_COLORS.muted}; }
+.muted { color: ${REPORT_COLORS.muted}; font-weight: 400; }
 `;
 
 /** A style supplies the partials `page` and `styleCss`. Mustache escapes every value. */

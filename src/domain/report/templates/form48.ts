@@ -1,12 +1,12 @@
 import { TEXT_STYLES } from "../textLayout";
-import { formatFontCss, INK } from "./document";
+import { formatFontCss, REPORT_COLORS } from "./document";
 
-/** In points. `fixedParts` is the height of a copy without its day rows and its wrapping text. */
-export const FORM_48_SIZES = { copyGap: 30, fixedParts: 286.5, maxRow: 20.25 } as const;
+/** In points. `fixedHeight` is the height of a copy without its day rows and its wrapping text. */
+export const FORM_48_SIZES = { copyGap: 30, fixedHeight: 286.5, maxRowHeight: 20.25 } as const;
 
 const styleCss = `
 .copies { display: grid; grid-template-columns: 1fr ${FORM_48_SIZES.copyGap}pt 1fr; }
-.cut-line { margin: 0 auto; border-left: 0.75pt dashed ${INK.rule}; }
+.cut-line { margin: 0 auto; border-left: 0.75pt dashed ${REPORT_COLORS.border}; }
 .copy { font-size: 7.5pt; line-height: 9.75pt; }
 .copy .caption, .long-names .name { ${formatFontCss(TEXT_STYLES.small)} }
 .copy h1 { padding: 6pt 0 9pt; font-size: 13pt; line-height: 15pt; text-transform: uppercase; }
@@ -17,7 +17,7 @@ const styleCss = `
 .form-field i { min-width: 60pt; }
 .form-field b { flex: 1; border-bottom: 0.75pt solid; text-align: center; }
 .copy table { margin-top: 6pt; }
-.copy th, .copy td { border: solid ${INK.text}; border-width: 0.75pt 0 0 0.75pt; white-space: nowrap; }
+.copy th, .copy td { border: solid ${REPORT_COLORS.text}; border-width: 0.75pt 0 0 0.75pt; white-space: nowrap; }
 .copy tr > :last-child { border-right-width: 0.75pt; }
 .copy .total > * { border-bottom-width: 0.75pt; }
 .copy thead tr { height: 12pt; }
@@ -29,14 +29,14 @@ const styleCss = `
 .day sup { vertical-align: 1.5pt; }
 .day .small { font-size: min(6.5pt, var(--row-height) - 0.75pt); }
 .day .small sup { width: auto; }
-.day .label { background: ${INK.tint}; font-style: italic; }
+.day .label { background: ${REPORT_COLORS.background}; font-style: italic; }
 .total { height: 14.25pt; font-weight: 700; }
 .total th { padding-right: 6pt; text-align: right; }
 .statement { padding-top: 6pt; font-style: italic; }
 .affiliation { padding-top: 2.25pt; text-align: center; }
 .credited {
   display: flex; justify-content: space-between; margin: 6pt 0 3pt; padding: 3pt 6pt;
-  border-radius: 3pt; background: ${INK.tint}; font-weight: 700;
+  border-radius: 3pt; background: ${REPORT_COLORS.background}; font-weight: 700;
 }
 `;
 

@@ -1,4 +1,4 @@
-import { INK } from "./document";
+import { REPORT_COLORS } from "./document";
 import { TABLE_CSS, TABLE_PAGE_TEMPLATE } from "./tablePage";
 
 /** In points. `rowPadding` is the vertical padding and the border of `.row td`. */
@@ -13,7 +13,7 @@ const styleCss = `${TABLE_CSS}
 .row td { padding-top: 3.75pt; padding-bottom: 3.75pt; }
 .list-item { padding-left: ${JOURNAL_SIZES.listIndent}pt; }
 .bullet::before {
-  content: "•"; float: left; margin-left: -${JOURNAL_SIZES.listIndent}pt; color: ${INK.accent};
+  content: "•"; float: left; margin-left: -${JOURNAL_SIZES.listIndent}pt; color: ${REPORT_COLORS.accent};
 }
 .learning td:first-child { font-weight: 700; }
 .day-off { font-style: italic; font-weight: 400; }

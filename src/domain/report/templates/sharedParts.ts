@@ -1,13 +1,13 @@
 import { MARKERS } from "../reportDay";
-import { INK } from "./document";
+import { REPORT_COLORS } from "./document";
 
-/** In points. A frame is the height of a part without its wrapping text. */
+/** In points. A fixed height excludes the part's wrapping text. */
 export const PART_SIZES = {
   title: 39,
   fieldGap: 15,
-  fieldFrame: 18.75,
+  fieldFixedHeight: 18.75,
   summary: 66,
-  runningHeaderFrame: 9,
+  runningHeaderFixedHeight: 9,
   certification: 33,
   signatureSpace: 33,
   signerGap: 30,
@@ -17,39 +17,39 @@ export const PART_SIZES = {
 const sharedCss = `
 .title {
   display: flex; justify-content: space-between; align-items: flex-end;
-  height: ${PART_SIZES.title}pt; padding-bottom: 5.25pt; border-bottom: 1.5pt solid ${INK.accent};
+  height: ${PART_SIZES.title}pt; padding-bottom: 5.25pt; border-bottom: 1.5pt solid ${REPORT_COLORS.accent};
 }
 .title h1 { font-size: 19pt; line-height: 22.5pt; letter-spacing: -0.3pt; }
-.title .caption { color: ${INK.accent}; font-weight: 700; letter-spacing: 0.5pt; }
+.title .caption { color: ${REPORT_COLORS.accent}; font-weight: 700; letter-spacing: 0.5pt; }
 .title .name { padding-bottom: 1.5pt; }
 .fields { display: grid; grid-template-columns: repeat(3, 1fr); gap: 0 ${PART_SIZES.fieldGap}pt; }
-.field { padding: 6pt 0 2.25pt; border-bottom: 0.75pt solid ${INK.rule}; }
+.field { padding: 6pt 0 2.25pt; border-bottom: 0.75pt solid ${REPORT_COLORS.border}; }
 .field .name { min-height: 12pt; }
-.field.blank { border-color: ${INK.muted}; }
+.field.blank { border-color: ${REPORT_COLORS.muted}; }
 .running-header {
-  display: flex; align-items: baseline; padding-bottom: ${PART_SIZES.runningHeaderFrame}pt;
+  display: flex; align-items: baseline; padding-bottom: ${PART_SIZES.runningHeaderFixedHeight}pt;
 }
 .running-header > * { width: 50%; }
 .running-header .caption { text-align: right; white-space: nowrap; }
 
 .summary { height: ${PART_SIZES.summary}pt; padding-top: 9pt; }
-.figures { display: flex; border-radius: 4pt; background: ${INK.tint}; }
+.figures { display: flex; border-radius: 4pt; background: ${REPORT_COLORS.background}; }
 .figure { flex: 1; padding: 4.5pt 9pt; white-space: nowrap; }
 .figure b { display: block; font-size: 13pt; line-height: 15pt; }
-.figure.emphasized { padding: 3pt 7.5pt; border: 1.5pt solid ${INK.accent}; border-radius: 4pt; }
-.figure.emphasized * { color: ${INK.accent}; font-weight: 700; }
+.figure.emphasized { padding: 3pt 7.5pt; border: 1.5pt solid ${REPORT_COLORS.accent}; border-radius: 4pt; }
+.figure.emphasized * { color: ${REPORT_COLORS.accent}; font-weight: 700; }
 .progress { display: flex; align-items: center; padding-top: 5.25pt; white-space: nowrap; }
-.progress .track { width: 150pt; margin: 0 6pt 0 auto; background: ${INK.rule}; }
-.progress .bar { background: ${INK.accent}; }
+.progress .track { width: 150pt; margin: 0 6pt 0 auto; background: ${REPORT_COLORS.border}; }
+.progress .bar { background: ${REPORT_COLORS.accent}; }
 .progress div { height: 3pt; border-radius: 1.5pt; }
 
 .signatures { page-break-inside: avoid; break-inside: avoid; }
 .certification { min-height: ${PART_SIZES.certification}pt; padding-top: 10.5pt; }
 .signers { display: grid; grid-template-columns: 1fr 1fr; gap: 0 ${PART_SIZES.signerGap}pt; }
 .signer { display: grid; grid-template-columns: 1fr ${PART_SIZES.dateLine}pt; padding-bottom: 6pt; }
-.signature { margin-top: 24pt; padding-top: 2.25pt; border-top: 0.75pt solid ${INK.text}; }
+.signature { margin-top: 24pt; padding-top: 2.25pt; border-top: 0.75pt solid ${REPORT_COLORS.text}; }
 .signature.date { margin-left: 12pt; }
-.footnotes b { color: ${INK.text}; }
+.footnotes b { color: ${REPORT_COLORS.text}; }
 `;
 
 const header = `

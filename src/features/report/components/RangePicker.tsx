@@ -30,7 +30,7 @@ interface RangePickerProps {
 export function RangePicker({ selection, entries }: RangePickerProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { formatDate, formatMonth } = useFormatter();
+  const { formatDate, formatMonth, formatWeek } = useFormatter();
   const { settings } = useLogbook();
   const { kind, range, setKind, setCustomRange, stepPeriod } = selection;
 
@@ -58,7 +58,7 @@ export function RangePicker({ selection, entries }: RangePickerProps): ReactNode
           <View style={styles.header}>
             <PeriodStepper
               unit={kind}
-              label={kind === "month" ? formatMonth(getMonth(range.from)) : datesText}
+              label={kind === "month" ? formatMonth(getMonth(range.from)) : formatWeek(range)}
               onStep={(periodCount) => stepPeriod(kind, periodCount)}
             />
           </View>
