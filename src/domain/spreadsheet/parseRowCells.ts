@@ -1,5 +1,11 @@
-import { TIME_FIELDS } from "../types";
-import { getCell, isExportMapping, type ColumnMapping, type ImportField } from "./columnMapping";
+import { TIME_FIELDS, type TimeFieldName } from "../types";
+import {
+  getCell,
+  hasSessionColumns,
+  isExportMapping,
+  type ColumnMapping,
+  type ImportField,
+} from "./columnMapping";
 import type { SheetRow } from "./parseCsv";
 import type { Sheet } from "./readSheet";
 import type { ShiftCells } from "./readShift";
@@ -61,6 +67,16 @@ function readRemark(row: SheetRow, sheet: Sheet, mapping: ColumnMapping): string
   return isBlankCell(cell) ? "" : parseRemarkCell(cell).trimEnd();
 }
 
+/** A zero time is an empty formula cell, unless it ends a straight shift, as in `16:00, 00:00`. */
+function listPlaceholderFields(row: SheetRow, mapping: ColumnMapping): TimeFieldName[] {
+  const zeroFields = TIME_FIELDS.filter((field) => isZeroCell(getCell(row, mapping, field)));
+  const hasTimeIn =
+    !zeroFields.includes("amIn") && parseTimeCell(getCell(row, mapping, "amIn")) !== null;
+  const mayEndAtMidnight =
+    !hasSessionColumns(mapping) && hasTimeIn && getCell(row, mapping, "pmOut").includes(":");
+  return mayEndAtMidnight ? [] : zeroFields;
+}
+
 export function parseRowCells(row: SheetRow, sheet: Sheet, mapping: ColumnMapping): RowCells {
   const invalidFields: ImportField[] = [];
   function parseField<Value>(
@@ -76,9 +92,7 @@ export function parseRowCells(row: SheetRow, sheet: Sheet, mapping: ColumnMappin
 
   const mode = parseField("mode", parseModeCell);
   // An exported row states its mode, and its `0:00` is midnight.
-  const zeroFields = mode
-    ? []
-    : TIME_FIELDS.filter((field) => isZeroCell(getCell(row, mapping, field)));
+  const zeroFields = mode ? [] : listPlaceholderFields(row, mapping);
   const times: WrittenTime[] = [];
   let timeLabel: DayLabel | null = null;
   for (const field of TIME_FIELDS) {
