@@ -14,7 +14,7 @@ const devOptionsSchema = z.object({
   notifications: z.enum(["granted", "denied"]).optional(),
   /** The operation that fails every time. */
   fail: z
-    .enum(["open", "write", "disk", "print", "view", "share", "directory", "schedule"])
+    .enum(["open", "write", "disk", "print", "view", "render", "share", "directory", "schedule"])
     .optional(),
   /** The operation that never finishes, which holds a screen in its busy state. */
   stall: z.enum(["disk", "print"]).optional(),

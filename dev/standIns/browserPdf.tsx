@@ -77,6 +77,7 @@ export function createBrowserPdfServices(
       else fileStore.readText(uri).then(setHtml, onError);
     }, [uri, onError]);
 
+    if (fail === "render") throw new Error("The PDF viewer failed to render.");
     const pageSize = pageSizeByUri.get(uri);
     if (!pageSize) throw new Error(`uri "${uri}" did not come from printToFile.`);
     return (

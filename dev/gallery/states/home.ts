@@ -54,5 +54,11 @@ export const HOME_STATES: GalleryState[] = [
     options: { sample: "progress-99" },
     prepare: pressControls("Log usual day"),
   },
+  {
+    name: "crash",
+    route: "/report",
+    options: { fail: "render" },
+    prepare: pressControls("Preview"),
+  },
   { name: "not-found", route: "/no-such-page" },
 ];

@@ -35,7 +35,9 @@ export function RangePicker({ selection, entries }: RangePickerProps): ReactNode
   const { kind, range, setKind, setCustomRange, stepPeriod } = selection;
 
   const { completedDayCount: count, creditedMinutes } = calculateTotals(entries, settings);
-  const datesText = `${formatDate(range.from, "short")} – ${formatDate(range.to, "short")}`;
+  const fromText = formatDate(range.from, "short");
+  const datesText =
+    range.from === range.to ? fromText : `${fromText} – ${formatDate(range.to, "short")}`;
 
   return (
     <>
