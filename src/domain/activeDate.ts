@@ -10,7 +10,7 @@ import type { ClockTime, DayEntry, LocalDate, LocalMoment, ScheduleData, WorkEnt
 const MAX_OVERTIME_MINUTES = 5 * MINUTES_PER_HOUR;
 
 /** True when the entry's last recorded time is on the day after its date. */
-function isLastTimeOnNextDay(entry: WorkEntry, lastTime: string): boolean {
+function isLastTimeOnNextDay(entry: WorkEntry, lastTime: ClockTime): boolean {
   if (entry.endsNextDay && entry.pmOut !== null) return true;
   // A time in before the night shift's scheduled end is a late arrival after midnight.
   const { endsNextDay, pmOut: scheduledEnd } = entry.scheduledShift;

@@ -5,15 +5,14 @@ import { EmptyView } from "@/src/shared/components/EmptyView";
 import { Screen } from "@/src/shared/components/Screen";
 import { ScrollContent } from "@/src/shared/components/ScrollContent";
 import { TopBar } from "@/src/shared/components/TopBar";
-import { openDayEditor } from "@/src/shared/navigation";
-import { useToday } from "@/src/shared/providers/ClockProvider";
+import { useOpenTodayEditor } from "@/src/shared/hooks/useOpenTodayEditor";
 import { useLogbook } from "@/src/shared/store/useLogbook";
 
 import { ReportOptions } from "../components/ReportOptions";
 
 export function ReportScreen(): ReactNode {
   const { t } = useTranslation();
-  const today = useToday();
+  const openTodayEditor = useOpenTodayEditor();
   const hasEntries = useLogbook().entries.length > 0;
   return (
     <Screen>
@@ -27,7 +26,7 @@ export function ReportScreen(): ReactNode {
             icon="document-text"
             title={t("report.noLogs.title")}
             message={t("report.noLogs.message")}
-            action={{ label: t("report.noLogs.action"), onPress: () => openDayEditor(today) }}
+            action={{ label: t("report.noLogs.action"), onPress: openTodayEditor }}
           />
         </ScrollContent>
       )}
