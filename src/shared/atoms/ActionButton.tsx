@@ -1,13 +1,13 @@
 import type { ReactNode } from "react";
 import { ActivityIndicator, StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 
+import { AppText } from "./AppText";
+import { Icon, type IconGlyph } from "./Icon";
+import { Touchable } from "./Touchable";
 import { useScreenFit } from "../hooks/useScreenFit";
 import type { ColorName } from "../theme/colors";
 import { CONTROL_HEIGHT, DISABLED_OPACITY, RADIUS, SPACE } from "../theme/tokens";
 import { usePalette } from "../theme/usePalette";
-import { AppText } from "./AppText";
-import { Icon, type IconGlyph } from "./Icon";
-import { Touchable } from "./Touchable";
 
 type ButtonKind = "primary" | "outlined" | "tonal" | "destructive" | "text";
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 
-import { useAnnouncement } from "../hooks/useAnnouncement";
 import { AppText } from "./AppText";
+import { useAnnouncement } from "../hooks/useAnnouncement";
 
 interface FieldErrorProps {
   /** Nothing is rendered without it. */

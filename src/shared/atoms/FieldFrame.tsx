@@ -1,10 +1,10 @@
 import type { ReactNode } from "react";
 import { View, type StyleProp, type ViewStyle } from "react-native";
 
-import { createStylesHook } from "../theme/createStylesHook";
-import { CONTROL_HEIGHT, RADIUS, SPACE } from "../theme/tokens";
 import { AppText } from "./AppText";
 import { FieldError } from "./FieldError";
+import { createStylesHook } from "../theme/createStylesHook";
+import { CONTROL_HEIGHT, RADIUS, SPACE } from "../theme/tokens";
 
 interface FieldFrameProps {
   label?: string;

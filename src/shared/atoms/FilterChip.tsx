@@ -2,12 +2,12 @@ import type { ReactNode } from "react";
 import type { StyleProp, ViewStyle } from "react-native";
 
 import { playSelectionHaptic } from "../haptics";
-import type { ColorName } from "../theme/colors";
-import { createStylesHook } from "../theme/createStylesHook";
-import { MIN_TOUCH_TARGET, RADIUS, SPACE } from "../theme/tokens";
 import { AppText } from "./AppText";
 import { ColorDot } from "./ColorDot";
 import { Touchable } from "./Touchable";
+import type { ColorName } from "../theme/colors";
+import { createStylesHook } from "../theme/createStylesHook";
+import { MIN_TOUCH_TARGET, RADIUS, SPACE } from "../theme/tokens";
 
 interface FilterChipProps {
   label: string;

@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
-import { SPACE } from "../theme/tokens";
 import { AppText } from "./AppText";
+import { SPACE } from "../theme/tokens";
 
 interface FootnoteProps {
   text: string;

@@ -1,9 +1,9 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { MIN_TOUCH_TARGET, RADIUS, SPACE } from "../theme/tokens";
 import { AppText } from "./AppText";
 import { Touchable } from "./Touchable";
+import { MIN_TOUCH_TARGET, RADIUS, SPACE } from "../theme/tokens";
 
 interface GroupHeadingProps {
   title: string;

@@ -1,9 +1,9 @@
 import type { ReactNode } from "react";
 
-import { createStylesHook } from "../theme/createStylesHook";
-import { CONTROL_HEIGHT, DISABLED_OPACITY, MIN_TOUCH_TARGET, RADIUS } from "../theme/tokens";
 import { Icon, type IconGlyph } from "./Icon";
 import { Touchable } from "./Touchable";
+import { createStylesHook } from "../theme/createStylesHook";
+import { CONTROL_HEIGHT, DISABLED_OPACITY, MIN_TOUCH_TARGET, RADIUS } from "../theme/tokens";
 
 const ICON_COLORS = {
   plain: "foreground",

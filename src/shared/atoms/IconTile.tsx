@@ -1,10 +1,10 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { Icon, type IconGlyph } from "./Icon";
 import { TONES, type Tone } from "../theme/colors";
 import { RADIUS } from "../theme/tokens";
 import { usePalette } from "../theme/usePalette";
-import { Icon, type IconGlyph } from "./Icon";
 
 interface IconTileProps {
   icon: IconGlyph;

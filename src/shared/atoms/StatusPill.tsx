@@ -1,11 +1,11 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { AppText } from "./AppText";
+import { ColorDot } from "./ColorDot";
 import { TONES, type Tone } from "../theme/colors";
 import { RADIUS, SPACE } from "../theme/tokens";
 import { usePalette } from "../theme/usePalette";
-import { AppText } from "./AppText";
-import { ColorDot } from "./ColorDot";
 
 interface StatusPillProps {
   label: string;

@@ -3,10 +3,10 @@ import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
 import { Modal } from "react-native-paper";
 
+import { Overlay } from "./Overlay";
 import { AppText } from "../atoms/AppText";
 import { createStylesHook } from "../theme/createStylesHook";
 import { RADIUS, SPACE } from "../theme/tokens";
-import { Overlay } from "./Overlay";
 
 interface AppDialogProps {
   title: string;

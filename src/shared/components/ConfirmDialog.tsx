@@ -1,10 +1,10 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
+import { AppDialog } from "./AppDialog";
 import { ActionButton } from "../atoms/ActionButton";
 import { AppText } from "../atoms/AppText";
 import { ButtonRow } from "../atoms/ButtonRow";
-import { AppDialog } from "./AppDialog";
 
 interface ConfirmDialogProps {
   title: string;

@@ -2,9 +2,9 @@ import { useState, type ReactNode } from "react";
 
 import type { DateRange, LocalDate } from "@/src/domain/types";
 
-import { useFormatter } from "../providers/LocaleProvider";
 import { DateSheet } from "./DateSheet";
 import { PickerField, type PickerFieldOptions } from "./PickerField";
+import { useFormatter } from "../providers/LocaleProvider";
 
 interface DateFieldProps extends PickerFieldOptions {
   value: LocalDate | null;

@@ -3,8 +3,8 @@ import { useTranslation } from "react-i18next";
 
 import type { DateRange } from "@/src/domain/types";
 
-import { Columns } from "../atoms/Columns";
 import { DateField } from "./DateField";
+import { Columns } from "../atoms/Columns";
 
 interface DateRangeFieldsProps {
   range: DateRange;

@@ -4,12 +4,12 @@ import { StyleSheet, View } from "react-native";
 import { addMonths, getMonth } from "@/src/domain/dates";
 import type { DateRange, LocalDate } from "@/src/domain/types";
 
-import { useSheetController } from "../hooks/useSheetController";
-import { useToday } from "../providers/ClockProvider";
-import { useFormatter } from "../providers/LocaleProvider";
 import { ModalSheet } from "./ModalSheet";
 import { MonthGrid } from "./MonthGrid";
 import { PeriodStepper } from "./PeriodStepper";
+import { useSheetController } from "../hooks/useSheetController";
+import { useToday } from "../providers/ClockProvider";
+import { useFormatter } from "../providers/LocaleProvider";
 
 interface DateSheetProps {
   title: string;

@@ -13,12 +13,12 @@ import { Touchable } from "../atoms/Touchable";
 import { useDescribeEntry } from "../hooks/useDescribeEntry";
 import { useIsLargeText } from "../hooks/useIsLargeText";
 import { openDay } from "../navigation";
+import { SessionTimeline } from "./SessionTimeline";
 import { useToday } from "../providers/ClockProvider";
 import { useFormatter } from "../providers/LocaleProvider";
 import { useLogbook } from "../store/useLogbook";
 import { TONES } from "../theme/colors";
 import { MIN_TOUCH_TARGET, SPACE } from "../theme/tokens";
-import { SessionTimeline } from "./SessionTimeline";
 
 interface DayRowProps {
   date: LocalDate;

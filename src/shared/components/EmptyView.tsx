@@ -1,12 +1,12 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { Illustration, type IllustrationSubject } from "./Illustration";
 import { ActionButton } from "../atoms/ActionButton";
 import { AppText } from "../atoms/AppText";
 import type { IconGlyph } from "../atoms/Icon";
 import type { Tone } from "../theme/colors";
 import { SPACE } from "../theme/tokens";
-import { Illustration, type IllustrationSubject } from "./Illustration";
 
 interface EmptyViewProps {
   subject: IllustrationSubject;

@@ -1,10 +1,10 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { ActionButton } from "../atoms/ActionButton";
-import { AppText } from "../atoms/AppText";
 import { AppDialog } from "./AppDialog";
 import { ErrorDetails } from "./ErrorDetails";
+import { ActionButton } from "../atoms/ActionButton";
+import { AppText } from "../atoms/AppText";
 
 export interface ErrorNotice {
   title: string;

@@ -6,8 +6,8 @@ import {
   type FieldValues,
 } from "react-hook-form";
 
-import { useValidationText } from "../hooks/useValidationText";
 import { TextField, type TextFieldProps } from "./TextField";
+import { useValidationText } from "../hooks/useValidationText";
 
 interface FormTextFieldProps<Values extends FieldValues, Output> extends TextFieldProps {
   control: Control<Values, unknown, Output>;

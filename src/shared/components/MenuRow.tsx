@@ -1,10 +1,10 @@
 import type { ReactNode } from "react";
 import { ActivityIndicator } from "react-native";
 
+import { getRowLabel, RowLayout, type RowContent } from "./RowLayout";
 import { Icon } from "../atoms/Icon";
 import { Touchable } from "../atoms/Touchable";
 import { usePalette } from "../theme/usePalette";
-import { getRowLabel, RowLayout, type RowContent } from "./RowLayout";
 
 interface MenuRowProps extends RowContent {
   isBusy?: boolean;

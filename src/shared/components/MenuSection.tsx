@@ -1,9 +1,9 @@
 import { Children, type ReactNode } from "react";
 import { View } from "react-native";
 
+import { Group } from "./Group";
 import { SurfaceCard } from "../atoms/SurfaceCard";
 import { createStylesHook } from "../theme/createStylesHook";
-import { Group } from "./Group";
 
 interface MenuSectionProps {
   title?: string;

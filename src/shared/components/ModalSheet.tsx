@@ -10,13 +10,13 @@ import { useTranslation } from "react-i18next";
 import { useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { Overlay } from "./Overlay";
 import { IconButton } from "../atoms/IconButton";
 import { TitleBlock } from "../atoms/TitleBlock";
 import { useBackButton } from "../hooks/useBackButton";
 import type { SheetController } from "../hooks/useSheetController";
 import { createStylesHook } from "../theme/createStylesHook";
 import { CONTROL_HEIGHT, DURATION_MS, RADIUS, SPACE } from "../theme/tokens";
-import { Overlay } from "./Overlay";
 
 const ANIMATION = { duration: DURATION_MS.sheet };
 

@@ -5,10 +5,10 @@ import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import { getWeekday, listDates, listMonthWeeks } from "@/src/domain/dates";
 import { WEEKDAYS, type LocalDate, type LocalMonth } from "@/src/domain/types";
 
+import { MonthGridCell, type DayAppearance } from "./MonthGridCell";
 import { AppText } from "../atoms/AppText";
 import { useFormatter } from "../providers/LocaleProvider";
 import { SPACE } from "../theme/tokens";
-import { MonthGridCell, type DayAppearance } from "./MonthGridCell";
 
 const SWIPE_ACTIVATION_DISTANCE = 20;
 const SWIPE_DISTANCE = 48;

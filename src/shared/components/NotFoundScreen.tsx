@@ -2,10 +2,10 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { useIsOnboarded } from "../store/useLogbook";
 import { EmptyView } from "./EmptyView";
 import { Screen } from "./Screen";
 import { ScrollContent } from "./ScrollContent";
+import { useIsOnboarded } from "../store/useLogbook";
 
 /** Shown for an unknown route, and by any screen whose route parameters are invalid. */
 export function NotFoundScreen(): ReactNode {

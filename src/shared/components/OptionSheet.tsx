@@ -1,10 +1,10 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
-import { useSheetController } from "../hooks/useSheetController";
 import { ChoiceRow } from "./ChoiceRow";
 import { MenuSection } from "./MenuSection";
 import { ModalSheet } from "./ModalSheet";
+import { useSheetController } from "../hooks/useSheetController";
 
 interface OptionSheetProps<Value> {
   title: string;

@@ -1,7 +1,7 @@
 import { useEffect, type ReactNode } from "react";
 
-import { useFeedback } from "../providers/FeedbackProvider";
 import { OverlayHost } from "./Overlay";
+import { useFeedback } from "../providers/FeedbackProvider";
 
 interface OverlayScreenProps {
   children: ReactNode;

@@ -8,8 +8,8 @@ import type { DayEntry } from "@/src/domain/types";
 
 import { useActiveDate } from "../hooks/useActiveDate";
 import { getFixPath } from "../navigation";
-import { useFormatter } from "../providers/LocaleProvider";
 import { AlertBanner } from "./AlertBanner";
+import { useFormatter } from "../providers/LocaleProvider";
 
 interface ReviewBannerProps {
   /** The entries that the screen covers. Nothing is rendered if none of them needs review. */

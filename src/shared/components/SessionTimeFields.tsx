@@ -8,13 +8,13 @@ import { calculateSessionMinutes, type SessionFields } from "@/src/domain/shift"
 import type { ShiftErrors } from "@/src/domain/shiftValidation";
 import type { Shift, TimeFieldName } from "@/src/domain/types";
 
+import { Group } from "./Group";
+import { TimeField } from "./TimeField";
 import { ActionButton } from "../atoms/ActionButton";
 import { Columns } from "../atoms/Columns";
 import { SurfaceCard } from "../atoms/SurfaceCard";
 import { useValidationText } from "../hooks/useValidationText";
 import { SPACE } from "../theme/tokens";
-import { Group } from "./Group";
-import { TimeField } from "./TimeField";
 
 export interface ShiftInputProps {
   shift: Shift;

@@ -1,12 +1,12 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { useValidationText } from "../hooks/useValidationText";
 import { ChoiceRow } from "./ChoiceRow";
 import { ExpandableSection } from "./ExpandableSection";
 import { MenuSection } from "./MenuSection";
 import type { ShiftInputProps } from "./SessionTimeFields";
 import { TextField } from "./TextField";
+import { useValidationText } from "../hooks/useValidationText";
 
 export function StraightShiftOptions({
   shift,

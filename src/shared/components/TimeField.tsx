@@ -2,9 +2,9 @@ import { useState, type ReactNode } from "react";
 
 import type { ClockTime } from "@/src/domain/types";
 
-import { useFormatter } from "../providers/LocaleProvider";
 import { PickerField, type PickerFieldOptions } from "./PickerField";
 import { TimePickerDialog } from "./TimePickerDialog";
+import { useFormatter } from "../providers/LocaleProvider";
 
 interface TimeFieldProps extends PickerFieldOptions {
   value: ClockTime | null;

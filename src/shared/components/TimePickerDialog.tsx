@@ -3,12 +3,12 @@ import { useTranslation } from "react-i18next";
 
 import type { ClockTime } from "@/src/domain/types";
 
-import { ActionButton } from "../atoms/ActionButton";
-import { ButtonRow } from "../atoms/ButtonRow";
-import { IconButton } from "../atoms/IconButton";
 import { AppDialog } from "./AppDialog";
 import { ClockDial } from "./ClockDial";
 import { TypedTimeFields } from "./TypedTimeFields";
+import { ActionButton } from "../atoms/ActionButton";
+import { ButtonRow } from "../atoms/ButtonRow";
+import { IconButton } from "../atoms/IconButton";
 
 interface TimePickerDialogProps {
   title: string;

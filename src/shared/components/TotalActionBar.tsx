@@ -1,9 +1,9 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { BottomActionBar } from "./BottomActionBar";
 import { AppText } from "../atoms/AppText";
 import { SPACE } from "../theme/tokens";
-import { BottomActionBar } from "./BottomActionBar";
 
 interface TotalActionBarProps {
   caption: string;

@@ -5,11 +5,11 @@ import type { TextInput } from "react-native";
 import { parseTypedTime, toTypedTime, type TypedTime } from "@/src/domain/typedTime";
 import type { ClockTime } from "@/src/domain/types";
 
+import { SegmentedPicker } from "./SegmentedPicker";
+import { TextField } from "./TextField";
 import { Columns } from "../atoms/Columns";
 import { FieldError } from "../atoms/FieldError";
 import { useFormatter } from "../providers/LocaleProvider";
-import { SegmentedPicker } from "./SegmentedPicker";
-import { TextField } from "./TextField";
 
 const MERIDIEM_OPTIONS = [
   { value: "AM", label: "AM" },

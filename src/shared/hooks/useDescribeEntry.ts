@@ -5,8 +5,8 @@ import { formatShortDuration } from "@/src/domain/formatFigures";
 import { getReviewReason } from "@/src/domain/review";
 import type { DayEntry } from "@/src/domain/types";
 
-import { useLogbook } from "../store/useLogbook";
 import { useActiveDate } from "./useActiveDate";
+import { useLogbook } from "../store/useLogbook";
 
 export interface EntryDescription {
   tone: "hours" | "dayOff" | "warning";

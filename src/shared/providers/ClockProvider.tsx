@@ -5,10 +5,10 @@ import { toLocalMoment } from "@/src/domain/dates";
 import type { LocalDate, LocalMoment } from "@/src/domain/types";
 import type { Clock } from "@/src/services/types";
 
+import { useServices } from "./useServices";
 import { useAppStateEffect } from "../hooks/useAppStateEffect";
 import { useRequiredContext } from "../hooks/useRequiredContext";
 import { useVisibleStore } from "../hooks/useVisibleStore";
-import { useServices } from "./useServices";
 
 const MS_PER_MINUTE = 60_000;
 

@@ -6,8 +6,8 @@ import { createFormatter, type Formatter } from "@/src/domain/createFormatter";
 import type { LanguageSetting } from "@/src/domain/types";
 import { createI18n, resolveLanguage } from "@/src/i18n/createI18n";
 
-import { useRequiredContext } from "../hooks/useRequiredContext";
 import { useToday } from "./ClockProvider";
+import { useRequiredContext } from "../hooks/useRequiredContext";
 
 const FormatterContext = createContext<Formatter | null>(null);
 

@@ -3,9 +3,9 @@ import { useStore } from "zustand";
 
 import type { Logbook } from "@/src/domain/types";
 
+import { requireLogbook, type LogbookActions, type LogbookStore } from "./createLogbookStore";
 import { useRequiredContext } from "../hooks/useRequiredContext";
 import { useVisibleStore } from "../hooks/useVisibleStore";
-import { requireLogbook, type LogbookActions, type LogbookStore } from "./createLogbookStore";
 
 export const LogbookStoreContext = createContext<LogbookStore | null>(null);
 

@@ -11,9 +11,9 @@ import { useAsyncTask } from "@/src/shared/hooks/useAsyncTask";
 import { useFeedback } from "@/src/shared/providers/FeedbackProvider";
 import { useServices } from "@/src/shared/providers/useServices";
 
-import { useDescribeBackupProblem } from "../hooks/useDescribeBackupProblem";
 import { BackupComparison } from "./BackupComparison";
 import { SnapshotSection } from "./SnapshotSection";
+import { useDescribeBackupProblem } from "../hooks/useDescribeBackupProblem";
 
 interface RestoreSourcesProps {
   /** Null when the phone has no readable data to compare with. */

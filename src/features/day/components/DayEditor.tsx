@@ -28,10 +28,10 @@ import { useFeedback } from "@/src/shared/providers/FeedbackProvider";
 import { useFormatter } from "@/src/shared/providers/LocaleProvider";
 import { useLogbook, useLogbookActions } from "@/src/shared/store/useLogbook";
 
-import { calculateDraftHours } from "../helpers/calculateDraftHours";
-import { createInitialDraft } from "../helpers/createInitialDraft";
 import { EntryTypePicker } from "./EntryTypePicker";
 import { WorkShiftFields } from "./WorkShiftFields";
+import { calculateDraftHours } from "../helpers/calculateDraftHours";
+import { createInitialDraft } from "../helpers/createInitialDraft";
 
 const MARK_DIRTY = { shouldDirty: true };
 

@@ -10,8 +10,8 @@ import { convertHoursToMinutes } from "@/src/domain/times";
 import { AlertBanner } from "@/src/shared/components/AlertBanner";
 import { ScheduleFields } from "@/src/shared/components/ScheduleFields";
 
-import type { OnboardingForm } from "../helpers/onboardingSchema";
 import { StepHeading } from "./StepHeading";
+import type { OnboardingForm } from "../helpers/onboardingSchema";
 
 interface ScheduleStepProps {
   form: OnboardingForm;

@@ -10,8 +10,8 @@ import { FormTextField } from "@/src/shared/components/FormTextField";
 import { useScreenFit } from "@/src/shared/hooks/useScreenFit";
 import { SPACE } from "@/src/shared/theme/tokens";
 
-import type { OnboardingForm } from "../helpers/onboardingSchema";
 import { StepHeading } from "./StepHeading";
+import type { OnboardingForm } from "../helpers/onboardingSchema";
 
 const COMMON_REQUIRED_HOURS = ["240", "300", "486", "500", "600"];
 

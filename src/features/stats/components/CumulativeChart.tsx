@@ -12,8 +12,8 @@ import { useToday } from "@/src/shared/providers/ClockProvider";
 import { useFormatter } from "@/src/shared/providers/LocaleProvider";
 import { useLogbook } from "@/src/shared/store/useLogbook";
 
-import { calculateChartGeometry } from "../helpers/chartGeometry";
 import { ChartPlot, PLOT_INSETS } from "./ChartPlot";
+import { calculateChartGeometry } from "../helpers/chartGeometry";
 
 // Outside these fractions of the width, "Today" would overlap the first or the last date.
 const TODAY_LABEL_BOUNDS = { min: 0.35, max: 0.65 };
