@@ -8,10 +8,23 @@ import { emulateScreen, GALLERY_VARIANTS } from "@/dev/gallery/variants";
 /** Lists the texts that run past a side of the screen or of the box that clips them. */
 function listOverflowingTexts(page: Page): Promise<string[]> {
   return page.evaluate(() => {
+    // Words are measured, because the space that ends a line hangs outside its box.
+    function listWordBounds(textElement: HTMLElement): DOMRect[] {
+      const textNodes = [...textElement.childNodes].filter((node) => node instanceof Text);
+      return textNodes.flatMap((node) =>
+        [...node.data.matchAll(/\S+/g)].map(({ 0: word, index }) => {
+          const range = document.createRange();
+          range.setStart(node, index);
+          range.setEnd(node, index + word.length);
+          return range.getBoundingClientRect();
+        }),
+      );
+    }
+
     function isOverflowing(textElement: HTMLElement): boolean {
-      const range = document.createRange();
-      range.selectNodeContents(textElement);
-      const { left, right } = range.getBoundingClientRect();
+      const wordBounds = listWordBounds(textElement);
+      const left = Math.min(...wordBounds.map((bounds) => bounds.left));
+      const right = Math.max(...wordBounds.map((bounds) => bounds.right));
       for (let box: HTMLElement | null = textElement; box; box = box.parentElement) {
         const { overflowX } = getComputedStyle(box);
         if (overflowX === "auto") return false;
@@ -52,10 +65,13 @@ for (const state of GALLERY_STATES) {
       await emulateScreen(page, variant.screen);
       await openGalleryState(page, state, variant.options);
 
-      expect([
-        ...(await listOverflowingTexts(page)),
-        ...(await listSeriousViolations(page)),
-      ]).toEqual([]);
+      // Polled, because text that is still fading in has too little contrast.
+      await expect
+        .poll(async () => [
+          ...(await listOverflowingTexts(page)),
+          ...(await listSeriousViolations(page)),
+        ])
+        .toEqual([]);
     });
   }
 }

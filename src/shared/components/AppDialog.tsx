@@ -44,6 +44,7 @@ export function AppDialog({
       >
         <View role="dialog" aria-label={title} style={styles.dialog}>
           <ScrollView
+            tabIndex={0}
             keyboardShouldPersistTaps="handled"
             alwaysBounceVertical={false}
             contentContainerStyle={styles.content}

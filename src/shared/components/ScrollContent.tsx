@@ -8,10 +8,10 @@ interface ScrollContentProps {
   children: ReactNode;
 }
 
-/** The body of a screen without text fields. */
+/** The body of a screen without text fields. It takes focus, so that a keyboard can scroll it. */
 export function ScrollContent({ children }: ScrollContentProps): ReactNode {
   return (
-    <ScrollView contentContainerStyle={[useContentStyle(), { gap: SPACE.md }]}>
+    <ScrollView tabIndex={0} contentContainerStyle={[useContentStyle(), { gap: SPACE.md }]}>
       {children}
     </ScrollView>
   );
